@@ -1,0 +1,51 @@
+import type { Category, Floor, PlanFeature, VenueMap } from '@/types/venue';
+
+import { perVenue } from './perVenue';
+
+export function byId<T extends { id: string }>(items: readonly T[]): Map<string, T> {
+  const index = new Map<string, T>();
+  for (const item of items) index.set(item.id, item);
+  return index;
+}
+
+export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const spacesById = perVenue((map) => byId(map.spaces));
+export const floorsById = perVenue((map) => byId(map.floors));
+export const buildingsById = perVenue((map) => byId(map.buildings));
+export const categoriesById = perVenue((map) => byId(map.categories));
+export const spacesByFloor = perVenue((map) => groupBy(map.spaces, (space) => space.floorId));
+
+/** Highest level first, as a floor switcher reads. */
+export const floorsByBuilding = perVenue((map) =>
+  groupBy(
+    [...map.floors].sort((a, b) => b.level - a.level),
+    (floor) => floor.buildingId,
+  ),
+);
+
+/** The categories that hold at least one space, in the location's order. */
+export const activeCategories = perVenue((map): Category[] => {
+  const used = new Set(map.spaces.map((space) => space.categoryId));
+  return map.categories.filter(({ id }) => used.has(id)).sort((a, b) => a.sortOrder - b.sortOrder);
+});
+
+/** The floor nearest to level 0; above ground wins a tie. */
+export function groundFloor(map: VenueMap, buildingId: string): Floor | undefined {
+  return floorsByBuilding(map)
+    .get(buildingId)
+    ?.reduce((best, floor) => (Math.abs(floor.level) < Math.abs(best.level) ? floor : best));
+}
+
+export function planFeatures(map: VenueMap, floor: Floor): PlanFeature[] {
+  return map.mapLayers[floor.mapLayerRef]?.features ?? [];
+}

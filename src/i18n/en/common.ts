@@ -1,0 +1,27 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clearText: 'Clear text',
+  dismiss: 'Dismiss',
+  retry: 'Try again',
+  loading: 'Loading',
+  share: 'Share',
+  linkCopied: 'Link copied',
+  shareFailed: 'The link could not be shared.',
+  saveFailed: 'This change could not be saved on your device. Free some storage and try again.',
+  goHere: 'Go here',
+  startHere: 'Start from here',
+  metres: '{{metres}} m',
+  minutes: '{{minutes}} min',
+  tabs: { map: 'Map', search: 'Search', news: 'News', saved: 'Saved', settings: 'Settings' },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your saved news and settings are safe.',
+  },
+  notFound: {
+    title: 'This link leads nowhere',
+    body: 'It may be incomplete or out of date.',
+    action: 'Open the app',
+  },
+} as const;
