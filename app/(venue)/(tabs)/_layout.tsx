@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { VenueTabs } from '@/components/shell/VenueTabs';
+
+export default function TabsFrame(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <VenueTabs {...props} />}>
+      {/* The first screen is where Android's back button leads. */}
+      <Tabs.Screen name="map" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { corner, gap, palette, TOUCH_TARGET, type Colour } from '@/theme/tokens';
+
+import { Glyph } from './Glyph';
+import { Txt } from './Txt';
+
+const LOOKS = {
+  solid: { fill: 'accentInk', pressed: 'accentDeep', edge: 'accentInk', ink: 'surface' },
+  outline: { fill: 'surface', pressed: 'divider', edge: 'border', ink: 'ink' },
+  quiet: { fill: 'surface', pressed: 'accentWash', edge: 'surface', ink: 'accentInk' },
+  danger: { fill: 'error', pressed: 'accentDeep', edge: 'error', ink: 'surface' },
+} satisfies Record<string, Record<string, Colour>>;
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof LOOKS;
+  icon?: LucideIcon;
+  compact?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For screen readers, where several buttons share a label. */
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  look = 'solid',
+  icon,
+  compact = false,
+  busy = false,
+  disabled = false,
+  spokenLabel = label,
+  style,
+}: ActionButtonProps): ReactElement {
+  const colours = LOOKS[look];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        compact && styles.compact,
+        disabled && styles.disabled,
+        {
+          backgroundColor: palette[pressed ? colours.pressed : colours.fill],
+          borderColor: palette[colours.edge],
+        },
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[colours.ink]} />
+      ) : (
+        <>
+          {icon && <Glyph icon={icon} size="sm" colour={colours.ink} />}
+          <Txt variant="strong" colour={colours.ink} style={styles.label}>
+            {label}
+          </Txt>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: gap.xs,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.xs,
+    borderRadius: corner.control,
+    borderWidth: 1,
+  },
+  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: gap.sm },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,24 @@
+import { randomUUID } from 'expo-crypto';
+import * as z from 'zod/mini';
+
+import { createDeviceStore } from './deviceStore';
+
+const schema = z.object({
+  accessibleDefault: z.boolean(),
+  analyticsConsent: z.enum(['unset', 'granted', 'denied']),
+  installId: z.string(),
+  lastLocationId: z.nullable(z.string()),
+  positionHintShown: z.boolean(),
+});
+
+export const usePreferencesStore = createDeviceStore<z.infer<typeof schema>>(
+  'preferences',
+  schema,
+  () => ({
+    accessibleDefault: false,
+    analyticsConsent: 'unset',
+    installId: randomUUID(),
+    lastLocationId: null,
+    positionHintShown: false,
+  }),
+);
