@@ -22,3 +22,7 @@ export const usePreferencesStore = createDeviceStore<z.infer<typeof schema>>(
     positionHintShown: false,
   }),
 );
+
+export function setConsent(granted: boolean): void {
+  usePreferencesStore.setState({ analyticsConsent: granted ? 'granted' : 'denied' });
+}
