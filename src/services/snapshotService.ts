@@ -1,0 +1,132 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { packMap, unpackMap, type PackedMap } from '@/features/offline-copy/packMap';
+import { createQueue } from '@/lib/queue';
+import { checksum, squeeze, unsqueeze } from '@/lib/squeeze';
+import type { NewsItem, VenueListing, VenueMap } from '@/types/venue';
+
+import * as shelf from './snapshotShelf';
+
+/** Under half of a browser's 5 MB, because a copy and its replacement lie side by side. */
+const MAX_COPY_LENGTH = 2_400_000;
+
+export interface MapCopy {
+  map: VenueMap;
+  revision: string;
+  /** When the server last confirmed it, in epoch milliseconds. */
+  updatedAt: number;
+}
+
+export interface NewsCopy {
+  items: NewsItem[];
+  updatedAt: number;
+}
+
+const inTurn = createQueue();
+
+/** Storage may fail at any time, and the app carries on without it. */
+function onShelf<T>(fallback: T, job: () => Promise<T>): Promise<T> {
+  return inTurn(job).catch(() => fallback);
+}
+
+/** Sweeps before `write`, to free what a killed app left, and after, whichever copy is spare. */
+async function replacing(write: () => Promise<void>): Promise<true> {
+  await shelf.sweep();
+  await write().finally(shelf.sweep);
+  return true;
+}
+
+const fits = (pieces: string[]): boolean =>
+  pieces.reduce((length, piece) => length + piece.length, 0) <= MAX_COPY_LENGTH;
+
+/** The locations that open offline, most recently used first. */
+export function listCopies(): Promise<VenueListing[]> {
+  return onShelf([], async () => (await shelf.readRecords()).map(({ listing }) => listing));
+}
+
+export function readMapCopy(locationId: string): Promise<MapCopy | null> {
+  return onShelf(null, async () => {
+    const record = await shelf.readRecord(locationId);
+    if (!record) return null;
+    const pieces = await shelf.readPart(record.listing, record.map);
+    if (!pieces) return shelf.removeRecord(locationId).then(() => null);
+    // It was validated before it was stored, and the checksum shows that it has not changed.
+    const map = unpackMap(unsqueeze(pieces) as PackedMap);
+    return { map, revision: record.revision, updatedAt: record.map.updatedAt };
+  });
+}
+
+export function readNewsCopy(locationId: string): Promise<NewsCopy | null> {
+  return onShelf(null, async () => {
+    const record = await shelf.readRecord(locationId);
+    if (!record?.news) return null;
+    const pieces = await shelf.readPart(record.listing, record.news);
+    return pieces && { items: unsqueeze(pieces) as NewsItem[], updatedAt: record.news.updatedAt };
+  });
+}
+
+/** False when it could not be kept; an earlier copy then stays as it was. */
+export function keepMap(map: VenueMap, revision: string): Promise<boolean> {
+  return onShelf(false, async () => {
+    const listing = map.location;
+    const pieces = await squeeze(packMap(map));
+    if (!fits(pieces)) return false;
+    const earlier = await shelf.readRecord(listing.id);
+    return replacing(async () =>
+      shelf.writeRecord({
+        formatVersion: 1,
+        listing,
+        revision,
+        usedAt: Date.now(),
+        map: await shelf.writePart(listing, pieces),
+        // Open and restricted chunks lie in different places.
+        news: earlier?.listing.restricted === listing.restricted ? earlier.news : null,
+      }),
+    );
+  });
+}
+
+/** News is kept only beside a map. False when there is one and the news could not be kept. */
+export function keepNews(locationId: string, items: NewsItem[]): Promise<boolean> {
+  return onShelf(false, async () => {
+    const record = await shelf.readRecord(locationId);
+    if (!record) return true;
+    const { listing, news } = record;
+    const pieces = await squeeze(items);
+    if (!fits(pieces)) return false;
+    if (news?.checksum === checksum(pieces) && (await shelf.readPart(listing, news))) {
+      await shelf.writeRecord({ ...record, news: { ...news, updatedAt: Date.now() } });
+      return true;
+    }
+    return replacing(async () =>
+      shelf.writeRecord({ ...record, news: await shelf.writePart(listing, pieces) }),
+    );
+  });
+}
+
+/** Notes that the location is in use, and that its copy is current if it has `confirmedRevision`. */
+export function touchCopy(locationId: string, confirmedRevision?: string): Promise<void> {
+  return onShelf(undefined, async () => {
+    const record = await shelf.readRecord(locationId);
+    if (!record) return;
+    const usedAt = Date.now();
+    const updatedAt = record.revision === confirmedRevision ? usedAt : record.map.updatedAt;
+    await shelf.writeRecord({ ...record, usedAt, map: { ...record.map, updatedAt } });
+  });
+}
+
+export function removeCopy(locationId: string): Promise<void> {
+  return onShelf(undefined, () => shelf.removeRecord(locationId));
+}
+
+/** Stores the user's own data. It cannot be fetched again, so offline copies give way to it. */
+export async function writeOverCopies(key: string, text: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch {
+    await inTurn(async () => {
+      await shelf.sweep();
+      await shelf.writeMakingRoom(AsyncStorage, key, text);
+    });
+  }
+}
