@@ -1,3 +1,37 @@
-const undetermined = { status: 'undetermined', granted: false, canAskAgain: true };
+import { Platform } from 'react-native';
 
-export const getForegroundPermissionsAsync = jest.fn(async () => undetermined);
+export const Accuracy = { Highest: 5 };
+
+const watchers = new Set();
+const system = { status: 'undetermined', answer: 'granted' };
+
+// Android lets an app ask again after a first refusal; iOS never does.
+const permission = () => ({
+  status: system.status,
+  granted: system.status === 'granted',
+  canAskAgain: system.status !== 'denied' || Platform.OS === 'android',
+});
+
+export const getForegroundPermissionsAsync = jest.fn(async () => permission());
+
+export const requestForegroundPermissionsAsync = jest.fn(async () => {
+  if (permission().canAskAgain) system.status = system.answer;
+  return permission();
+});
+
+export const watchPositionAsync = jest.fn(async (_options, watcher) => {
+  if (system.status !== 'granted') throw new Error('Not authorized to use location services');
+  watchers.add(watcher);
+  return { remove: () => watchers.delete(watcher) };
+});
+
+/** The test's side of the phone. */
+export const device = {
+  /** `answer` is what the visitor will tell the system's prompt. */
+  setPermission: (status, answer = 'granted') => Object.assign(system, { status, answer }),
+  watchCount: () => watchers.size,
+  report({ lat, lon }, accuracy = 5) {
+    const location = { coords: { latitude: lat, longitude: lon, accuracy }, timestamp: Date.now() };
+    watchers.forEach((watcher) => watcher(location));
+  },
+};

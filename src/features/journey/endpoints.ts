@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+
+import { buildingsById, floorsById, spacesById } from '@/features/venue-index/lookups';
+import type { Endpoint, FloorPoint } from '@/types/route';
+import type { Space, VenueMap } from '@/types/venue';
+
+export interface EndpointLabel {
+  name: string;
+  detail: string;
+}
+
+export const spaceEndpoint = (space: Space): Endpoint => ({ kind: 'space', spaceId: space.id });
+
+export const sameSpace = (a: Endpoint | null, b: Endpoint | null): boolean =>
+  a?.kind === 'space' && b?.kind === 'space' && a.spaceId === b.spaceId;
+
+/** Null when the endpoint is no longer on the map. */
+export function locateEndpoint(map: VenueMap, endpoint: Endpoint): FloorPoint | null {
+  if (endpoint.kind === 'space') return spacesById(map).get(endpoint.spaceId) ?? null;
+  return floorsById(map).has(endpoint.floorId) ? endpoint : null;
+}
+
+/** A floor's label, with its building where the location has several. */
+export function floorName(map: VenueMap, floorId: string, t: TFunction): string {
+  const floor = floorsById(map).get(floorId)!;
+  if (map.buildings.length === 1) return floor.label;
+  const building = buildingsById(map).get(floor.buildingId)!.name;
+  return t('journey.pair', { first: floor.label, second: building });
+}
+
+export function labelEndpoint(
+  map: VenueMap,
+  endpoint: Endpoint | null,
+  t: TFunction,
+): EndpointLabel | null {
+  const place = endpoint && locateEndpoint(map, endpoint);
+  if (!place) return null;
+  const floor = floorName(map, place.floorId, t);
+  if (endpoint.kind !== 'space') return { name: t(`journey.${endpoint.kind}`), detail: floor };
+  const { name, code } = spacesById(map).get(endpoint.spaceId)!;
+  const addsCode = code !== null && !name.includes(code);
+  return { name, detail: addsCode ? t('journey.pair', { first: code, second: floor }) : floor };
+}
