@@ -41,6 +41,13 @@ export interface RouteStep {
   path: FloorPoint[];
 }
 
+/** An unbroken stretch of stairs, of escalator, or of another kind of edge that is not accessible. */
+export interface Barrier {
+  kind: EdgeKind;
+  fromFloorId: string;
+  toFloorId: string;
+}
+
 export interface Route {
   startNodeId: string;
   endNodeId: string;
@@ -48,6 +55,8 @@ export interface Route {
   accessible: boolean;
   /** No step is a barrier. */
   fullyAccessible: boolean;
+  /** In walking order. */
+  barriers: Barrier[];
   /** Empty when the start is the destination. */
   steps: RouteStep[];
   totalM: number;

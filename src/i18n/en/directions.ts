@@ -1,1 +1,38 @@
-export const directions = {} as const;
+export const directions = {
+  spot: 'your destination',
+  walk: 'Walk {{metres}} m to {{goal}}',
+  way: {
+    walk: 'the slope',
+    stairs: 'the stairs',
+    lift: 'the lift',
+    ramp: 'the ramp',
+    escalator: 'the escalator',
+    door: 'the door',
+  },
+  ride: {
+    walk: 'Follow the slope to {{floor}}',
+    stairs: 'Take stairs to {{floor}}',
+    lift: 'Take lift to {{floor}}',
+    ramp: 'Take ramp to {{floor}}',
+    escalator: 'Take escalator to {{floor}}',
+    door: 'Go through the door to {{floor}}',
+  },
+  barrier: {
+    stairsRemain: 'We could not fully avoid stairs',
+    othersRemain: 'This route is not fully accessible',
+    body: 'On the way: {{barriers}}.',
+    separator: '; ',
+    on: '{{barrier}} on {{floor}}',
+    across: '{{barrier}} from {{from}} to {{to}}',
+    inBuilding: '{{place}} ({{building}})',
+    repeated: '{{barrier}}, {{times}} times',
+    kind: {
+      stairs: 'stairs',
+      escalator: 'an escalator',
+      door: 'a door that is not accessible',
+      lift: 'a lift that is not accessible',
+      ramp: 'a ramp that is not accessible',
+      walk: 'a passage that is not accessible',
+    },
+  },
+} as const;

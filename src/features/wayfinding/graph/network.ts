@@ -1,0 +1,48 @@
+import { perVenue } from '@/features/venue-index/perVenue';
+import type { GraphEdge } from '@/types/venue';
+
+import { foldGraph, type FoldedGraph } from './fold';
+
+/** A location's open edges. Nodes are numbered by their place in `map.graphNodes`. */
+export interface Network {
+  edges: GraphEdge[];
+  from: Int32Array;
+  to: Int32Array;
+  /** The nodes of each space. */
+  doors: Map<string, number[]>;
+  graph: FoldedGraph;
+}
+
+export const networkOf = perVenue((map): Network => {
+  const numbers = new Map<string, number>();
+  const doors = new Map<string, number[]>();
+  map.graphNodes.forEach(({ id, spaceId }, node) => {
+    numbers.set(id, node);
+    if (spaceId === null) return;
+    const others = doors.get(spaceId);
+    if (others) others.push(node);
+    else doors.set(spaceId, [node]);
+  });
+
+  const edges = map.graphEdges.filter((edge) => !edge.closed);
+  const from = new Int32Array(edges.length);
+  const to = new Int32Array(edges.length);
+  edges.forEach((edge, index) => {
+    from[index] = numbers.get(edge.from)!;
+    to[index] = numbers.get(edge.to)!;
+  });
+  return { edges, from, to, doors, graph: foldGraph(map.graphNodes.length, from, to) };
+});
+
+/** Labels the nodes so that two share a label when usable edges link them, in either direction. */
+export function connectedParts(network: Network, usable: (edge: GraphEdge) => boolean): Int32Array {
+  const parent = new Int32Array(network.graph.isJunction.length).map((_, node) => node);
+  const rootOf = (node: number): number => {
+    while (parent[node] !== node) node = parent[node] = parent[parent[node]!]!;
+    return node;
+  };
+  network.edges.forEach((edge, index) => {
+    if (usable(edge)) parent[rootOf(network.to[index]!)] = rootOf(network.from[index]!);
+  });
+  return parent.map(rootOf);
+}
