@@ -1,0 +1,82 @@
+-- Publishes a checked venue file, with its defaults filled in, in one transaction.
+-- The API applies a function's own statement_timeout in place of the role's 8 seconds.
+create function public.publish_location(venue jsonb, overwrite boolean default false) returns jsonb
+language plpgsql security definer
+set search_path = '' set statement_timeout = '120s' set lock_timeout = '60s' set jit = off as $$
+declare
+  place constant jsonb := venue -> 'location';
+  target constant text := place ->> 'id';
+  file_restricts constant boolean := place -> 'restricted';
+  file_categories constant jsonb := venue -> 'categories';
+  file_news constant jsonb := venue -> 'newsItems';
+  edited text[];
+  clashing_news text[];
+  unlinked_news text[];
+  kept_restricted boolean;
+begin
+  -- A list that is missing must not be taken for one that was emptied.
+  if venue -> 'formatVersion' is distinct from '1' or not venue ?& array[
+    'location', 'categories', 'buildings', 'floors', 'mapLayers', 'spaces', 'graphNodes',
+    'graphEdges', 'newsItems'
+  ] then
+    raise invalid_parameter_value using message = 'Expected a complete venue of format version 1.';
+  end if;
+
+  -- The first lock queues publishes, even of a new location; the second waits for direct edits.
+  -- Neither holds up readers or sign-in.
+  perform pg_advisory_xact_lock(hashtextextended('publish_location ' || target, 0));
+  perform from public.locations where id = target for no key update;
+  perform from public.news_items where location_id = target for no key update;
+
+  edited := private.edits_at_risk(target, file_categories);
+  clashing_news := array(select id from private.news_changes(target, file_news) where clashes);
+  if overwrite is not true and cardinality(edited || clashing_news) > 0 then
+    return jsonb_build_object(
+      'outcome', 'refused', 'editedTables', edited, 'clashingNews', clashing_news
+    );
+  end if;
+
+  -- A file that has not caught up with a restriction made in the database never lifts it.
+  kept_restricted := not file_restricts and exists (
+    select from public.locations l left join private.publications p on p.location_id = l.id
+    where l.id = target and l.restricted and p.restricted_in_file is not true
+  );
+
+  insert into public.locations
+    (id, name, type, city, restricted, default_building_id, timezone, attribution)
+  values (
+    target, place ->> 'name', place ->> 'type', place ->> 'city', file_restricts or kept_restricted,
+    place ->> 'defaultBuildingId', place ->> 'timezone', place ->> 'attribution'
+  )
+  on conflict (id) do update set
+    name = excluded.name, type = excluded.type, city = excluded.city,
+    restricted = excluded.restricted, default_building_id = excluded.default_building_id,
+    timezone = excluded.timezone, attribution = excluded.attribution;
+
+  perform private.merge_news(target, file_news);
+  perform private.replace_categories(target, file_categories);
+  perform private.replace_map(target, venue);
+
+  -- With statistics from before a large load, each foreign key check could scan the location.
+  if jsonb_array_length(venue -> 'spaces') + jsonb_array_length(venue -> 'graphNodes') > 1000 then
+    analyze public.floors, public.spaces, public.graph_nodes, public.graph_edges;
+  end if;
+  unlinked_news := private.unlink_removed_spaces(target);
+
+  delete from private.publications where location_id = target;
+  insert into private.publications (location_id, restricted_in_file, categories)
+  values (target, file_restricts, private.stored_categories(target));
+
+  return jsonb_build_object(
+    'outcome', 'published',
+    'keptRestricted', kept_restricted,
+    'unlinkedNews', unlinked_news,
+    'needsCode', (file_restricts or kept_restricted) and not exists (
+      select from public.access_codes where location_id = target and revoked_at is null
+    )
+  );
+end
+$$;
+
+revoke all on function public.publish_location from public, anon, authenticated;
+grant execute on function public.publish_location to service_role;
