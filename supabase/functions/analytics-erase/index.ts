@@ -1,0 +1,10 @@
+import * as z from 'npm:zod@4.7.3/mini';
+
+import { database } from '../_shared/database.ts';
+import { serveJson } from '../_shared/serveJson.ts';
+
+// The answer is the same whether or not there were events, so it tells nothing about an id.
+serveJson(z.strictObject({ installId: z.guid() }), async ({ installId }) => {
+  await database.from('analytics_events').delete().eq('install_id', installId).throwOnError();
+  return Response.json({ ok: true });
+});
