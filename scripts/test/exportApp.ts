@@ -2,6 +2,9 @@ import { execFileSync } from 'node:child_process';
 
 import type { LocalSupabase } from './localSupabase';
 
+// Hermes ships no compiler for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 /** Exports the app to `.build/NAME`, set up for `server` or, with none, for the sample. */
 export function exportApp(name: string, platforms: string[], server: LocalSupabase | null): string {
   const folder = `.build/${name}`;
@@ -13,6 +16,7 @@ export function exportApp(name: string, platforms: string[], server: LocalSupaba
       '--output-dir',
       folder,
       ...platforms.flatMap((platform) => ['-p', platform]),
+      ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     ],
     {
       stdio: 'inherit',

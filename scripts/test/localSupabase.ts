@@ -11,7 +11,14 @@ export interface LocalSupabase {
 /** Runs the `supabase` command on PATH. `SUPABASE_CLI_FLAGS` is added to every call. */
 export function supabaseCli(...words: string[]): string {
   const flags = process.env.SUPABASE_CLI_FLAGS?.split(' ') ?? [];
-  return execFileSync('supabase', [...words, ...flags], { encoding: 'utf8' });
+  try {
+    return execFileSync('supabase', [...words, ...flags], { encoding: 'utf8' });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    throw new Error(
+      'There is no "supabase" command on PATH. Install the Supabase CLI, or use "npm run test:quick".',
+    );
+  }
 }
 
 /** The address and keys of the local Supabase that tests run against. */
