@@ -1,0 +1,96 @@
+import { memo, type ReactElement } from 'react';
+import { Platform, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
+
+import { isPoint, type Candidate, type Form } from '@/features/floor-plan/labels';
+import { LABEL_TEXT, marks, tones, type Mark } from '@/theme/plan';
+import { corner, palette, typeface } from '@/theme/tokens';
+
+import { SymbolIcon } from './SymbolIcon';
+
+interface PlanLabelProps extends Pick<Candidate, 'tone' | 'symbol'> {
+  form: Form;
+}
+
+const ICON_SIZE: Partial<Record<Mark, number>> = { badge: 12, pin: 18 };
+const TAIL = 8;
+
+/** Fills exactly the box that was kept free for it. Both renderers draw labels with this. */
+export const PlanLabel = memo(function PlanLabel({ form, tone, symbol }: PlanLabelProps): ReactElement {
+  const { mark, lines, width, height } = form;
+  const { ink } = tones[tone];
+  const fill = tone === 'accent' ? palette[mark === 'sign' ? 'ink' : 'accent'] : ink;
+  const icon = symbol && (
+    <SymbolIcon symbol={symbol} size={ICON_SIZE[mark] ?? 14} color={mark === 'tile' ? ink : palette.surface} />
+  );
+  const text = lines.length > 0 && (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={lines.length}
+      style={[styles.text, mark === 'sign' ? styles.signText : [styles.name, { color: ink }]]}
+    >
+      {lines.join('\n')}
+    </Text>
+  );
+  const hangs = mark === 'sign' && form.anchorY === 0;
+  const coloured = mark !== 'tile' && !isPoint(form);
+  return (
+    <View
+      testID={isPoint(form) ? `plan-${mark}` : `plan-label-${mark}`}
+      // Android sizes a marker's bitmap from its first child, which must not be flattened away.
+      collapsable={false}
+      style={[styles.label, hangs && styles.hanging, { width, height }]}
+    >
+      {mark !== 'none' && (
+        <View style={[styles[mark], coloured && { backgroundColor: fill }]}>
+          {icon}
+          {mark === 'sign' && text}
+        </View>
+      )}
+      {(mark === 'pin' || mark === 'sign') && (
+        <View style={[styles.tail, mark === 'pin' && styles.pinTail, hangs && styles.upturned, { borderTopColor: fill }]} />
+      )}
+      {mark !== 'sign' && text}
+    </View>
+  );
+});
+
+const disc = (mark: Mark, borderWidth: number): ViewStyle => ({
+  width: marks[mark].width,
+  height: marks[mark].width,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: corner.pill,
+  borderWidth,
+  borderColor: palette.surface,
+});
+
+const halo = Platform.select<TextStyle & { textShadow?: string }>({
+  web: { textShadow: ['1px 1px', '-1px 1px', '1px -1px', '-1px -1px'].map((way) => `${way} 0 #FFFFFFCC`).join() },
+  default: { textShadowColor: palette.surface, textShadowRadius: 2, textShadowOffset: { width: 0, height: 0 } },
+});
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center' },
+  hanging: { flexDirection: 'column-reverse' },
+  text: { ...LABEL_TEXT, fontFamily: typeface.semibold, textAlign: 'center', userSelect: 'none' },
+  name: { alignSelf: 'stretch', ...halo },
+  signText: { color: palette.surface },
+  tile: { ...disc('tile', 1), borderRadius: 6, borderColor: '#AEB7C4', backgroundColor: palette.surface },
+  badge: disc('badge', 1.5),
+  match: disc('match', 2),
+  pin: disc('pin', 2),
+  start: { ...disc('start', 5), borderColor: palette.ink, backgroundColor: palette.surface },
+  dot: { ...disc('dot', 3), backgroundColor: palette.info },
+  sign: {
+    alignSelf: 'stretch',
+    height: marks.sign.height - TAIL,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    borderRadius: 9,
+  },
+  tail: { borderTopWidth: TAIL, borderLeftWidth: 6, borderRightWidth: 6, borderColor: 'transparent' },
+  pinTail: { marginTop: -3, marginBottom: marks.pin.height - marks.pin.width - TAIL + 3 },
+  upturned: { transform: [{ scaleY: -1 }] },
+});

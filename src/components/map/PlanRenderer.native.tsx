@@ -1,0 +1,1 @@
+export { SvgPlan as PlanRenderer } from './SvgPlan';

@@ -1,0 +1,121 @@
+import { memo, useImperativeHandle, useRef, type ComponentProps, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { hitTest } from '@/features/floor-plan/hitTest';
+import { useLiveCamera } from '@/hooks/useLiveCamera';
+import { usePlanGestures } from '@/hooks/usePlanGestures';
+import { useSceneDetail } from '@/hooks/useSceneDetail';
+
+import { PlanLabel } from './PlanLabel';
+import type { RendererProps } from './rendererProps';
+import { SvgShapes } from './SvgShapes';
+
+/** Points drawn beyond each edge. Browsers paint only tiles near the view; phones, one bitmap. */
+const OVERDRAW = Platform.OS === 'web' ? 700 : 160;
+/** How far a moving view may magnify the drawing before it is drawn again. */
+const MOST_STRETCH = 2.2;
+const MOST_LABELS = 120;
+
+/**
+ * Draws the scene once for `camera`, and moves that drawing by transform during a gesture.
+ * The outer transform knows only the live camera and the inner one only the drawn camera, so a
+ * redraw never has to land on the same frame as an update from the UI thread.
+ */
+export function SvgPlan(props: RendererProps): ReactElement {
+  const { ref, scene, camera, size, farthest, onRest, onPass, onTap, onBrowse } = props;
+  const { labels, arrows } = useSceneDetail(scene, camera, size, MOST_LABELS);
+  const surface = useRef<View>(null);
+  const live = useLiveCamera(camera, onRest);
+  const gesture = usePlanGestures(surface, live, {
+    size,
+    farthest,
+    onBrowse,
+    onTap: (at) => onTap(hitTest(scene, labels, at, camera.resolution)),
+  });
+  useImperativeHandle(ref, () => ({ moveTo: live.glideTo }), [live]);
+
+  const { x, y, resolution } = live;
+  const width = size.width + 2 * OVERDRAW;
+  const height = size.height + 2 * OVERDRAW;
+  useAnimatedReaction(
+    () => {
+      const across = 2 * Math.abs(x.get() - camera.x) + size.width * resolution.get();
+      const down = 2 * Math.abs(y.get() - camera.y) + size.height * resolution.get();
+      const outrun =
+        across > width * camera.resolution ||
+        down > height * camera.resolution ||
+        camera.resolution > resolution.get() * MOST_STRETCH;
+      return outrun ? camera : null;
+    },
+    (stale, before) => {
+      if (!stale || stale === before) return;
+      scheduleOnRN(onPass, { x: x.get(), y: y.get(), resolution: resolution.get() });
+    },
+    [camera, size],
+  );
+  const toScreen = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 / resolution.get() }, { translateX: -x.get() }, { translateY: y.get() }],
+  }));
+  const steady = useAnimatedStyle(() => ({ transform: [{ scale: resolution.get() }] }));
+  const toGround = [{ translateX: camera.x }, { translateY: -camera.y }, { scale: camera.resolution }];
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={surface} testID="svg-plan" collapsable={false} style={styles.surface}>
+        <Animated.View style={[styles.sheet, styles.overdrawn, toScreen]}>
+          <View style={[styles.sheet, StyleSheet.absoluteFill, { transform: toGround }]}>
+            <SvgShapes scene={scene} arrows={arrows} camera={camera} width={width} height={height} />
+            {labels.map(({ candidate: { key, at, tone, symbol }, form }) => (
+              <View
+                key={key}
+                style={[
+                  styles.place,
+                  form.mark === 'dot' && styles.uppermost,
+                  {
+                    left: Math.round(width / 2 + (at.x - camera.x) / camera.resolution),
+                    top: Math.round(height / 2 - (at.y - camera.y) / camera.resolution),
+                    transform: [{ scale: 1 / camera.resolution }],
+                  },
+                ]}
+              >
+                <SteadyLabel form={form} tone={tone} symbol={symbol} steady={steady} />
+              </View>
+            ))}
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface SteadyLabelProps extends ComponentProps<typeof PlanLabel> {
+  steady: ComponentProps<typeof Animated.View>['style'];
+}
+
+/** Undoes the live zoom, about its place, to stay one size on the screen. */
+const SteadyLabel = memo(function SteadyLabel({ steady, ...label }: SteadyLabelProps) {
+  const { width, anchorY } = label.form;
+  const left = Math.round(width / 2);
+  const box = { left: -left, top: -anchorY, transformOrigin: `${left}px ${anchorY}px` };
+  return (
+    <Animated.View style={[styles.label, box, steady]}>
+      <PlanLabel {...label} />
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  sheet: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  },
+  overdrawn: { top: -OVERDRAW, right: -OVERDRAW, bottom: -OVERDRAW, left: -OVERDRAW },
+  place: { position: 'absolute', width: 1, height: 1, transformOrigin: 'left top' },
+  uppermost: { zIndex: 1 },
+  label: { position: 'absolute' },
+});

@@ -1,0 +1,91 @@
+import type { TFunction } from 'i18next';
+
+import type { Plane } from '@/features/geometry/plane';
+import type { FloorPoint } from '@/types/route';
+import type { Space, VenueMap } from '@/types/venue';
+
+import { floorPlan, layerOf, type FloorPlan, type Layer } from './floorPlan';
+import { venuePlane } from './floorShapes';
+import { formOf, type Candidate, type Form } from './labels';
+import { wrapText } from './lettering';
+import { lookOf } from './planLabels';
+import { routeStrokes, type ShownRoute, type Stroke } from './routeLines';
+import { routeSigns } from './routeSigns';
+import { circleOf, type Shape } from './shapes';
+
+export interface SceneInput {
+  floorId: string;
+  selectedSpaceId?: string | null;
+  markedSpaceIds?: readonly string[];
+  route?: ShownRoute | null;
+  /** The visitor's position. */
+  dot?: (FloorPoint & { accuracyM: number }) | null;
+  /** A chosen start. */
+  pin?: FloorPoint | null;
+}
+
+/** Everything that a renderer draws, in metres on the location's plane. */
+export interface Scene {
+  plane: Plane;
+  plan: FloorPlan;
+  /** Above the plan and below the route. */
+  highlights: Layer[];
+  strokes: Stroke[];
+  /** Most important first. */
+  candidates: Candidate[];
+}
+
+/** Further out, the names of a category's spaces would hide each other's marks. */
+const MATCH_NAME_FROM = 0.25;
+
+export function buildScene(map: VenueMap, input: SceneInput, t: TFunction): Scene {
+  const { floorId, selectedSpaceId, route, dot, pin } = input;
+  const plane = venuePlane(map);
+  const plan = floorPlan(map, floorId);
+  const steps = route?.steps ?? [];
+  const markedIds = new Set(input.markedSpaceIds);
+  const selected = plan.spaces.filter(({ id }) => id === selectedSpaceId);
+  const marked = plan.spaces.filter(({ id }) => markedIds.has(id) && id !== selectedSpaceId);
+
+  const shapes = ({ id }: Space): Shape[] => plan.shapesBySpace.get(id) ?? [];
+  const spaceMark = (space: Space, mark: 'pin' | 'match', nameFrom?: number): Candidate => ({
+    key: `space:${space.id}`,
+    spaceId: space.id,
+    at: plane.project(space.point),
+    rank: 0,
+    tone: 'accent',
+    symbol: lookOf(map, space, plan.shapesBySpace.get(space.id)?.[0]).symbol ?? 'place',
+    forms: [formOf(mark, wrapText(space.name), nameFrom), formOf(mark)],
+  });
+  const pointMark = (mark: Form['mark'], place: FloorPoint | null | undefined): Candidate[] => {
+    if (place?.floorId !== floorId) return [];
+    const symbol = mark === 'pin' ? 'finish' : null;
+    const at = plane.project(place.point);
+    return [{ key: mark, at, rank: 0, tone: 'accent', symbol, forms: [formOf(mark)] }];
+  };
+
+  // A route's flag stands at the door that it ends at, in place of the destination's pin.
+  const finish = pointMark('pin', steps[steps.length - 1]?.path.slice(-1)[0]);
+  const pins = finish.length > 0 ? finish : selected.map((space) => spaceMark(space, 'pin'));
+  const featured = [
+    ...pins,
+    ...routeSigns(map, steps, floorId, t),
+    ...pointMark('dot', dot),
+    ...pointMark('start', steps[0]?.path[0] ?? pin),
+    ...marked.map((space) => spaceMark(space, 'match', MATCH_NAME_FROM)),
+  ];
+  const featuredKeys = new Set(featured.map(({ key }) => key));
+  const accuracy = dot?.floorId === floorId ? [circleOf(plane.project(dot.point), dot.accuracyM)] : [];
+
+  return {
+    plane,
+    plan,
+    highlights: [
+      ...layerOf('marked', marked.flatMap(shapes)),
+      ...layerOf('selected', selected.flatMap(shapes)),
+      ...layerOf('accuracy', accuracy),
+    ],
+    strokes: route ? routeStrokes(route, floorId, plane) : [],
+    candidates: [...featured, ...plan.candidates.filter(({ key }) => !featuredKeys.has(key))],
+  };
+}
