@@ -1,10 +1,5 @@
 import { useMemo } from 'react';
-import {
-  Easing,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Camera } from '@/features/floor-plan/camera';

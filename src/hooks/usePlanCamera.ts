@@ -51,7 +51,9 @@ export function usePlanCamera(
   const whole = frame(plan.bounds, size, edges);
   const farthest = Math.max(whole.resolution * OUTLOOK, 1);
   const wanted = focus?.points.length ? boundsOf(focus.points.map(plane.project)) : null;
-  const [camera, setCamera] = useState(wanted && !focus?.gentle ? frame(wanted, size, edges) : whole);
+  const [camera, setCamera] = useState(
+    wanted && !focus?.gentle ? frame(wanted, size, edges) : whole,
+  );
 
   // Where the view is heading, so that quick presses of a button add up.
   const aim = useRef(camera);

@@ -29,9 +29,15 @@ export interface Paint {
   width: number;
 }
 
-export const roomPaint = (tone: Tone): Paint => ({ fill: tones[tone].fill, stroke: WALL, width: 1 });
+export const roomPaint = (tone: Tone): Paint => ({
+  fill: tones[tone].fill,
+  stroke: WALL,
+  width: 1,
+});
 
 export const paints = {
+  /** Hides the platform's own map, which only Android can turn off. */
+  backdrop: { fill: GROUND, stroke: GROUND, width: 1 },
   context: { fill: '#E7E5DF', stroke: '#D6D3CB', width: 1 },
   /** Half of its stroke shows round `floor`, so that outlines which touch share one outer wall. */
   shell: { fill: palette.surface, stroke: '#8F8A7F', width: 3 },

@@ -2,7 +2,12 @@ import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildingsById, floorsByBuilding, floorsById, groundFloor } from '@/features/venue-index/lookups';
+import {
+  buildingsById,
+  floorsByBuilding,
+  floorsById,
+  groundFloor,
+} from '@/features/venue-index/lookups';
 import { useVenueMap } from '@/hooks/useVenueMap';
 
 import { ChoiceButton } from './ChoiceButton';
@@ -15,7 +20,11 @@ interface BuildingPickerProps {
 }
 
 /** Shows nothing in a location of one building. */
-export function BuildingPicker({ floorId, onChange, iconOnly }: BuildingPickerProps): ReactElement | null {
+export function BuildingPicker({
+  floorId,
+  onChange,
+  iconOnly,
+}: BuildingPickerProps): ReactElement | null {
   const { t } = useTranslation();
   const map = useVenueMap();
   const buildings = map.buildings.filter(({ id }) => floorsByBuilding(map).has(id));

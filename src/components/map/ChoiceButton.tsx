@@ -18,7 +18,13 @@ interface ChoiceButtonProps extends Omit<ComponentProps<typeof ChoiceList>, 'onC
 }
 
 /** Floats over the map, names the current choice and opens the list of the others. */
-export function ChoiceButton({ label, spokenLabel, icon, maxWidth, ...list }: ChoiceButtonProps): ReactElement {
+export function ChoiceButton({
+  label,
+  spokenLabel,
+  icon,
+  maxWidth,
+  ...list
+}: ChoiceButtonProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -27,7 +33,11 @@ export function ChoiceButton({ label, spokenLabel, icon, maxWidth, ...list }: Ch
         aria-label={spokenLabel}
         aria-expanded={open}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [styles.button, { maxWidth: maxWidth ?? '100%' }, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.button,
+          { maxWidth: maxWidth ?? '100%' },
+          pressed && styles.pressed,
+        ]}
       >
         {icon && <Glyph icon={icon} size={label ? 'sm' : 'md'} />}
         {label ? (

@@ -29,13 +29,29 @@ interface ChoiceListProps {
 }
 
 /** Asks for one floor or building, over the whole screen. */
-export function ChoiceList({ title, choices, chosenId, onChoose, onClose }: ChoiceListProps): ReactElement {
+export function ChoiceList({
+  title,
+  choices,
+  chosenId,
+  onChoose,
+  onClose,
+}: ChoiceListProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View style={styles.scrim}>
-        <View style={styles.fill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={styles.fill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View style={[styles.panel, { paddingBottom: bottom + gap.xs }]}>
           <View style={styles.header}>
             <Txt role="heading" variant="heading" style={styles.fill}>

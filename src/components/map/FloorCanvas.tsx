@@ -68,7 +68,12 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
   const free = size.height - top - bottom - CREDIT_HEIGHT - gap.xs;
   const low = free < LOW_MAP;
   // A pin or sign stands above the point that it marks, and the controls lie along the bottom.
-  const edges = { top: top + marks.pin.anchorY + gap.xxs, bottom: bottom + 72, left: gap.md, right: gap.md };
+  const edges = {
+    top: top + marks.pin.anchorY + gap.xxs,
+    bottom: bottom + 72,
+    left: gap.md,
+    right: gap.md,
+  };
   const handle = useRef<PlanHandle>(null);
   const view = usePlanCamera(handle, scene, size, edges, focus);
   const browse = (): void => {
@@ -114,10 +119,17 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
           )}
           {!isInView(scene.plan, visible) && scene.strokes.length === 0 ? (
             <ActionButton compact look="outline" label={t('map.outOfView', names)} onPress={fit} />
-          ) : shapes.length === 0 && (
-            <Txt variant="caption" colour="inkSoft" maxFontSizeMultiplier={1.3} style={styles.note}>
-              {t(standIn ? 'map.standIn' : 'map.noPlan', names)}
-            </Txt>
+          ) : (
+            shapes.length === 0 && (
+              <Txt
+                variant="caption"
+                colour="inkSoft"
+                maxFontSizeMultiplier={1.3}
+                style={styles.note}
+              >
+                {t(standIn ? 'map.standIn' : 'map.noPlan', names)}
+              </Txt>
+            )
           )}
         </View>
         <View style={[styles.corner, styles.leading]}>{props.leading?.(free)}</View>

@@ -27,22 +27,34 @@ const FEWEST_ROWS = 3.5;
 const SHARE_OF_MAP = 0.65;
 
 /** The building's floors, highest first. */
-export function LevelPicker({ floorId, onChange, counts, room = Infinity }: LevelPickerProps): ReactElement | null {
+export function LevelPicker({
+  floorId,
+  onChange,
+  counts,
+  room = Infinity,
+}: LevelPickerProps): ReactElement | null {
   const { t } = useTranslation();
   const map = useVenueMap();
   const current = floorsById(map).get(floorId);
   if (!current) return null;
 
-  const choices = floorsByBuilding(map).get(current.buildingId)!.map(({ id, label }) => {
-    const count = counts?.get(id);
-    const spokenLabel = count ? t('map.floorWithMatches', { floor: label, total: count }) : label;
-    return { id, label, count, spokenLabel };
-  });
+  const choices = floorsByBuilding(map)
+    .get(current.buildingId)!
+    .map(({ id, label }) => {
+      const count = counts?.get(id);
+      const spokenLabel = count ? t('map.floorWithMatches', { floor: label, total: count }) : label;
+      return { id, label, count, spokenLabel };
+    });
   const list = { title: t('map.floors'), choices, chosenId: floorId, onChoose: onChange };
   const rows = Math.min(Math.floor((room * SHARE_OF_MAP) / TOUCH_TARGET - 0.5) + 0.5, MOST_ROWS);
   if (rows >= Math.min(FEWEST_ROWS, choices.length)) return <LevelColumn {...list} rows={rows} />;
   return (
-    <ChoiceButton {...list} label={current.label} spokenLabel={t('map.changeFloor', { floor: current.label })} maxWidth={104} />
+    <ChoiceButton
+      {...list}
+      label={current.label}
+      spokenLabel={t('map.changeFloor', { floor: current.label })}
+      maxWidth={104}
+    />
   );
 }
 
@@ -78,9 +90,19 @@ function LevelColumn({ title, choices, chosenId, onChoose, rows }: LevelColumnPr
             {...toggleState(id === chosenId)}
             aria-label={spokenLabel}
             onPress={() => onChoose(id)}
-            style={({ pressed }) => [styles.level, pressed && styles.pressed, id === chosenId && styles.chosen]}
+            style={({ pressed }) => [
+              styles.level,
+              pressed && styles.pressed,
+              id === chosenId && styles.chosen,
+            ]}
           >
-            <Txt variant="label" colour={id === chosenId ? 'surface' : 'ink'} numberOfLines={1} maxFontSizeMultiplier={2} style={styles.label}>
+            <Txt
+              variant="label"
+              colour={id === chosenId ? 'surface' : 'ink'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={2}
+              style={styles.label}
+            >
               {label}
             </Txt>
             <MatchCount count={count} />
@@ -92,7 +114,12 @@ function LevelColumn({ title, choices, chosenId, onChoose, rows }: LevelColumnPr
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: 148, borderRadius: corner.control, backgroundColor: palette.surface, ...elevation.low },
+  column: {
+    maxWidth: 148,
+    borderRadius: corner.control,
+    backgroundColor: palette.surface,
+    ...elevation.low,
+  },
   scroller: { flexGrow: 0, borderRadius: corner.control },
   level: {
     height: TOUCH_TARGET,

@@ -15,12 +15,20 @@ const ICON_SIZE: Partial<Record<Mark, number>> = { badge: 12, pin: 18 };
 const TAIL = 8;
 
 /** Fills exactly the box that was kept free for it. Both renderers draw labels with this. */
-export const PlanLabel = memo(function PlanLabel({ form, tone, symbol }: PlanLabelProps): ReactElement {
+export const PlanLabel = memo(function PlanLabel({
+  form,
+  tone,
+  symbol,
+}: PlanLabelProps): ReactElement {
   const { mark, lines, width, height } = form;
   const { ink } = tones[tone];
   const fill = tone === 'accent' ? palette[mark === 'sign' ? 'ink' : 'accent'] : ink;
   const icon = symbol && (
-    <SymbolIcon symbol={symbol} size={ICON_SIZE[mark] ?? 14} color={mark === 'tile' ? ink : palette.surface} />
+    <SymbolIcon
+      symbol={symbol}
+      size={ICON_SIZE[mark] ?? 14}
+      color={mark === 'tile' ? ink : palette.surface}
+    />
   );
   const text = lines.length > 0 && (
     <Text
@@ -36,8 +44,6 @@ export const PlanLabel = memo(function PlanLabel({ form, tone, symbol }: PlanLab
   return (
     <View
       testID={isPoint(form) ? `plan-${mark}` : `plan-label-${mark}`}
-      // Android sizes a marker's bitmap from its first child, which must not be flattened away.
-      collapsable={false}
       style={[styles.label, hangs && styles.hanging, { width, height }]}
     >
       {mark !== 'none' && (
@@ -47,7 +53,14 @@ export const PlanLabel = memo(function PlanLabel({ form, tone, symbol }: PlanLab
         </View>
       )}
       {(mark === 'pin' || mark === 'sign') && (
-        <View style={[styles.tail, mark === 'pin' && styles.pinTail, hangs && styles.upturned, { borderTopColor: fill }]} />
+        <View
+          style={[
+            styles.tail,
+            mark === 'pin' && styles.pinTail,
+            hangs && styles.upturned,
+            { borderTopColor: fill },
+          ]}
+        />
       )}
       {mark !== 'sign' && text}
     </View>
@@ -65,8 +78,16 @@ const disc = (mark: Mark, borderWidth: number): ViewStyle => ({
 });
 
 const halo = Platform.select<TextStyle & { textShadow?: string }>({
-  web: { textShadow: ['1px 1px', '-1px 1px', '1px -1px', '-1px -1px'].map((way) => `${way} 0 #FFFFFFCC`).join() },
-  default: { textShadowColor: palette.surface, textShadowRadius: 2, textShadowOffset: { width: 0, height: 0 } },
+  web: {
+    textShadow: ['1px 1px', '-1px 1px', '1px -1px', '-1px -1px']
+      .map((way) => `${way} 0 #FFFFFFCC`)
+      .join(),
+  },
+  default: {
+    textShadowColor: palette.surface,
+    textShadowRadius: 2,
+    textShadowOffset: { width: 0, height: 0 },
+  },
 });
 
 const styles = StyleSheet.create({
@@ -75,7 +96,12 @@ const styles = StyleSheet.create({
   text: { ...LABEL_TEXT, fontFamily: typeface.semibold, textAlign: 'center', userSelect: 'none' },
   name: { alignSelf: 'stretch', ...halo },
   signText: { color: palette.surface },
-  tile: { ...disc('tile', 1), borderRadius: 6, borderColor: '#AEB7C4', backgroundColor: palette.surface },
+  tile: {
+    ...disc('tile', 1),
+    borderRadius: 6,
+    borderColor: '#AEB7C4',
+    backgroundColor: palette.surface,
+  },
   badge: disc('badge', 1.5),
   match: disc('match', 2),
   pin: disc('pin', 2),
@@ -90,7 +116,12 @@ const styles = StyleSheet.create({
     gap: 5,
     borderRadius: 9,
   },
-  tail: { borderTopWidth: TAIL, borderLeftWidth: 6, borderRightWidth: 6, borderColor: 'transparent' },
+  tail: {
+    borderTopWidth: TAIL,
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderColor: 'transparent',
+  },
   pinTail: { marginTop: -3, marginBottom: marks.pin.height - marks.pin.width - TAIL + 3 },
   upturned: { transform: [{ scaleY: -1 }] },
 });

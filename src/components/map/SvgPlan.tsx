@@ -60,14 +60,24 @@ export function SvgPlan(props: RendererProps): ReactElement {
     transform: [{ scale: 1 / resolution.get() }, { translateX: -x.get() }, { translateY: y.get() }],
   }));
   const steady = useAnimatedStyle(() => ({ transform: [{ scale: resolution.get() }] }));
-  const toGround = [{ translateX: camera.x }, { translateY: -camera.y }, { scale: camera.resolution }];
+  const toGround = [
+    { translateX: camera.x },
+    { translateY: -camera.y },
+    { scale: camera.resolution },
+  ];
 
   return (
     <GestureDetector gesture={gesture}>
       <View ref={surface} testID="svg-plan" collapsable={false} style={styles.surface}>
         <Animated.View style={[styles.sheet, styles.overdrawn, toScreen]}>
           <View style={[styles.sheet, StyleSheet.absoluteFill, { transform: toGround }]}>
-            <SvgShapes scene={scene} arrows={arrows} camera={camera} width={width} height={height} />
+            <SvgShapes
+              scene={scene}
+              arrows={arrows}
+              camera={camera}
+              width={width}
+              height={height}
+            />
             {labels.map(({ candidate: { key, at, tone, symbol }, form }) => (
               <View
                 key={key}

@@ -34,15 +34,23 @@ interface SvgShapesProps extends Size {
 }
 
 /** The plan, highlights and route, with one path for each style. */
-export const SvgShapes = memo(function SvgShapes({ scene, arrows, camera, width, height }: SvgShapesProps): ReactElement {
+export const SvgShapes = memo(function SvgShapes({
+  scene,
+  arrows,
+  camera,
+  width,
+  height,
+}: SvgShapesProps): ReactElement {
   const { x, y, resolution } = camera;
   const point = resolution * UNITS;
   // From far away, walls of full weight would blacken the plan.
   const wall = point * Math.min(Math.max(0.35 / resolution, 0.5), 1);
   return (
     <Svg width={width} height={height}>
-      <G transform={`translate(${width / 2 - x / resolution} ${height / 2 + y / resolution}) scale(${1 / point})`}>
-        {[...scene.plan.layers, ...scene.highlights].map((layer) => (
+      <G
+        transform={`translate(${width / 2 - x / resolution} ${height / 2 + y / resolution}) scale(${1 / point})`}
+      >
+        {[...scene.plan.layers, ...scene.highlights, ...scene.accuracy].map((layer) => (
           <Path
             key={layer.key}
             testID={`plan-${layer.key}`}

@@ -32,12 +32,24 @@ interface SymbolIconProps {
 
 const STROKE = 2.4;
 
-export const SymbolIcon = memo(function SymbolIcon({ symbol, size, color }: SymbolIconProps): ReactElement {
+export const SymbolIcon = memo(function SymbolIcon({
+  symbol,
+  size,
+  color,
+}: SymbolIconProps): ReactElement {
   const drawing = typeof symbol === 'string' ? DRAWINGS[symbol] : categoryIcon(symbol);
-  if (typeof drawing !== 'string') return createElement(drawing, { size, color, strokeWidth: STROKE });
+  if (typeof drawing !== 'string')
+    return createElement(drawing, { size, color, strokeWidth: STROKE });
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
-      <Path d={drawing} fill="none" stroke={color} strokeWidth={STROKE} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={drawing}
+        fill="none"
+        stroke={color}
+        strokeWidth={STROKE}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 });

@@ -89,7 +89,10 @@ function buildPlan(map: VenueMap, floor: Floor): FloorPlan {
     standIn,
     bounds: extentOf(map, floor, standIn?.shapes ?? shapes, spaces),
     layers: [
-      ...layerOf('context', [...neighbours, standIn].flatMap((each) => each?.shapes ?? [])),
+      ...layerOf(
+        'context',
+        [...neighbours, standIn].flatMap((each) => each?.shapes ?? []),
+      ),
       ...layerOf('shell', outlines),
       ...layerOf('floor', outlines),
       ...layerOf('corridor', corridors),

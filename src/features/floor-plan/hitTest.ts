@@ -40,7 +40,8 @@ export function hitTest(
     const away = Math.hypot(place.x - at.x, place.y - at.y);
     if (away >= nearest) continue;
     // A desk that is only a point can be picked out of the hall that it stands in.
-    const reached = away <= FINGER * resolution && (!owner || (shapeless && contains(owner, place)));
+    const reached =
+      away <= FINGER * resolution && (!owner || (shapeless && contains(owner, place)));
     if (reached || (room && shapeless && contains(room, place))) {
       nearest = away;
       spaceId = space.id;

@@ -31,6 +31,8 @@ export interface Scene {
   /** Above the plan and below the route. */
   highlights: Layer[];
   strokes: Stroke[];
+  /** Round the dot. It is kept apart because it changes with every fix. */
+  accuracy: Layer[];
   /** Most important first. */
   candidates: Candidate[];
 }
@@ -75,7 +77,8 @@ export function buildScene(map: VenueMap, input: SceneInput, t: TFunction): Scen
     ...marked.map((space) => spaceMark(space, 'match', MATCH_NAME_FROM)),
   ];
   const featuredKeys = new Set(featured.map(({ key }) => key));
-  const accuracy = dot?.floorId === floorId ? [circleOf(plane.project(dot.point), dot.accuracyM)] : [];
+  const accuracy =
+    dot?.floorId === floorId ? [circleOf(plane.project(dot.point), dot.accuracyM)] : [];
 
   return {
     plane,
@@ -83,8 +86,8 @@ export function buildScene(map: VenueMap, input: SceneInput, t: TFunction): Scen
     highlights: [
       ...layerOf('marked', marked.flatMap(shapes)),
       ...layerOf('selected', selected.flatMap(shapes)),
-      ...layerOf('accuracy', accuracy),
     ],
+    accuracy: layerOf('accuracy', accuracy),
     strokes: route ? routeStrokes(route, floorId, plane) : [],
     candidates: [...featured, ...plan.candidates.filter(({ key }) => !featuredKeys.has(key))],
   };
