@@ -54,7 +54,6 @@ begin
     timezone = excluded.timezone, attribution = excluded.attribution;
 
   perform private.merge_news(target, file_news);
-  perform private.replace_categories(target, file_categories);
   perform private.replace_map(target, venue);
 
   -- With statistics from before a large load, each foreign key check could scan the location.
