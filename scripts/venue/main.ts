@@ -6,6 +6,8 @@ interface Command {
 
 const COMMANDS = new Map<string, Command>([
   ['check', { usage: 'FILE', load: () => import('./check') }],
+  ['publish', { usage: 'FILE [--overwrite]', load: () => import('./publish') }],
+  ['code', { usage: 'LOCATION_ID [--revoke-earlier]', load: () => import('./code') }],
 ]);
 
 const USAGE = [

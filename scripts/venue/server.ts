@@ -1,6 +1,7 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 import WebSocket from 'ws';
 
+import { quote } from '@/features/venue-file/problem';
 import type { VenueFile } from '@/types/venue';
 
 import { generateAccessCode, hashAccessCode } from '../../supabase/functions/_shared/accessCode';
@@ -55,7 +56,7 @@ async function call<T>(client: SupabaseClient, name: string, args: object): Prom
 
 /** Quotes the first few, so that a message stays readable. */
 export function listIds(ids: string[]): string {
-  const shown = ids.slice(0, 10).map((id) => JSON.stringify(id));
+  const shown = ids.slice(0, 10).map(quote);
   const more = ids.length - shown.length;
   return shown.join(', ') + (more ? ` and ${more} more` : '');
 }
@@ -95,5 +96,5 @@ export async function issueAccessCode(
   if (answer.outcome === 'added') return { code, revoked: answer.revoked };
 
   const state = answer.outcome === 'gone' ? 'is not published' : 'is open, so it needs no code';
-  throw new Error(`Location ${JSON.stringify(locationId)} ${state}.`);
+  throw new Error(`Location ${quote(locationId)} ${state}.`);
 }
