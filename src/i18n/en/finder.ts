@@ -1,1 +1,97 @@
-export const finder = {} as const;
+export const finder = {
+  fieldLabel: 'Search for a space',
+  placeholder: 'Room, code or service',
+  categories: 'Categories',
+  count_one: '{{count}} result',
+  count_other: '{{count}} results',
+  atStart: 'You are here',
+  noMatch: {
+    title: 'No space found',
+    body: 'Try the number on the door, or fewer words.',
+    inCategory: 'Nothing in {{category}} matches.',
+    everywhere: 'Search all categories',
+  },
+  emptyCategory: 'This location has no spaces in this category.',
+  invitation: {
+    title: 'Where are you going?',
+    body: 'Type a name, the number on a door or what you need, or pick a category.',
+  },
+  recent: { title: 'Recent', clear: 'Clear', clearSpoken: 'Clear recent spaces' },
+  access: {
+    accessible: 'Accessible',
+    stepFree: 'Step-free way',
+    notAccessible: 'Not accessible',
+    barrier: 'No step-free way',
+  },
+  noRoute: 'No route',
+  landmark: {
+    near: 'Near {{place}}',
+    beside: 'Beside {{place}}',
+    offset: '{{metres}} m {{direction}} of {{place}}',
+    numbered: '({{number}} of {{total}})',
+    lift: 'the lift',
+    stairs: 'the stairs',
+    middle: 'the middle of the floor',
+    compass: {
+      n: 'north',
+      ne: 'north-east',
+      e: 'east',
+      se: 'south-east',
+      s: 'south',
+      sw: 'south-west',
+      w: 'west',
+      nw: 'north-west',
+    },
+  },
+  /** What visitors type. None of it is shown. Plurals, case and accents need no entry. */
+  words: {
+    /** Each word lists the whole category. The first is its plain name. */
+    categories: {
+      food: 'food eat lunch breakfast dinner dining hungry meal snack sandwich drink coffee tea cafe cafeteria canteen restaurant refectory mensa bistro catering',
+      reception:
+        'reception front desk information info help helpdesk welcome enquiries inquiries check-in',
+      restrooms: 'restroom toilet wc loo lavatory bathroom washroom ladies gents men women',
+      meeting_rooms: 'meeting conference seminar boardroom',
+      common_areas: 'common lounge seating sit wait waiting relax study social',
+      practical_services: 'services amenities facilities',
+      security: 'security guard police safety emergency first aid medical lost found property',
+    },
+    /** Each word of a group finds a name that holds another. */
+    synonyms: [
+      'toilet restroom wc loo lavatory bathroom washroom',
+      'women woman female ladies girls',
+      'men man male gents gentlemen boys',
+      'coffee cafe espresso cafeteria',
+      'canteen cafeteria refectory mensa restaurant dining',
+      'information reception helpdesk enquiries',
+      'lift elevator',
+      'stairs staircase stairway stairwell',
+      'entrance entry exit',
+      'lobby foyer atrium',
+      'shop store kiosk',
+      'gift souvenir',
+      'atm cash cashpoint',
+      'cloakroom wardrobe coat',
+      'locker luggage',
+      'print printer printing copy copier photocopier',
+      'lab laboratory',
+      'auditorium lecture theatre theater',
+      'gym fitness sport',
+      'doctor nurse medical clinic health infirmary aid',
+      'pharmacy chemist',
+      'prayer chapel faith',
+      'baby nappy diaper',
+      'bike bicycle cycle',
+      'post mail parcel',
+      'centre center',
+    ],
+    /** These put the spaces that are marked accessible first. */
+    accessible: 'accessible disabled wheelchair handicap handicapped step-free',
+    /** A space may lack these. */
+    filler: 'room rm no nr number the and of in on at to for me near nearest closest where is are',
+    floor: 'level floor storey lvl fl l f',
+    /** From the ground floor up. */
+    floorNames: 'ground first second third fourth fifth sixth seventh eighth ninth tenth',
+    ordinalEndings: 'st nd rd th',
+  },
+} as const;
