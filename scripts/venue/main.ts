@@ -8,6 +8,13 @@ const COMMANDS = new Map<string, Command>([
   ['check', { usage: 'FILE', load: () => import('./check') }],
   ['publish', { usage: 'FILE [--overwrite]', load: () => import('./publish') }],
   ['code', { usage: 'LOCATION_ID [--revoke-earlier]', load: () => import('./code') }],
+  [
+    'search',
+    {
+      usage: 'FILE QUERY… [--from SPACE_ID] [--accessible] [--json]',
+      load: () => import('./search'),
+    },
+  ],
 ]);
 
 const USAGE = [

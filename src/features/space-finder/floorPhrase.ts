@@ -1,0 +1,87 @@
+import { groupBy } from '@/features/venue-index/lookups';
+import { perVenue } from '@/features/venue-index/perVenue';
+import type { VenueMap } from '@/types/venue';
+
+import type { Lexicon } from './lexicon';
+import { isWithinSlips, slipsForgiven } from './slips';
+import type { TypedWord } from './typedWord';
+import { isNumber, MINUS, readWord, wordsOf, type Word } from './words';
+
+/** The words of a query, from `start` up to `end`, that name floors or buildings. */
+export interface PlacePhrase {
+  start: number;
+  end: number;
+  ids: Set<string>;
+}
+
+/** A floor label without its word for "floor": "2" for "Level 2", "2F" and "Second floor". */
+interface FloorName {
+  keys: string[];
+  /** A number alone is more likely a door than a floor. */
+  needsFloorWord: boolean;
+  ids: Set<string>;
+}
+
+const keyOf = (word: Word, lexicon: Lexicon): string =>
+  lexicon.floorNumbers.get(word.text) ?? word.key;
+
+function readFloorNames(map: VenueMap, lexicon: Lexicon): Map<string | undefined, FloorName[]> {
+  const names = new Map<string, FloorName>();
+  groupBy(map.floors, (floor) => floor.label).forEach((floors, label) => {
+    const words = wordsOf(label);
+    const own = words.filter(
+      (word) => !lexicon.floorWords.has(word) && !lexicon.ordinalEndings.has(word),
+    );
+    // "Level F" is all floor words.
+    const keys = (own.length > 0 ? own : words.slice(-1)).map((word) =>
+      keyOf(readWord(word), lexicon),
+    );
+    const name = names.get(keys.join(' ')) ?? { keys, needsFloorWord: true, ids: new Set() };
+    if (keys.length === words.length) name.needsFloorWord = lexicon.floorNumbers.has(words[0]!);
+    floors.forEach((floor) => name.ids.add(floor.id));
+    names.set(keys.join(' '), name);
+  });
+  if (!names.has('0')) {
+    const ids = new Set(map.floors.filter((floor) => floor.level === 0).map((floor) => floor.id));
+    names.set('0', { keys: ['0'], needsFloorWord: true, ids });
+  }
+  return groupBy(Array.from(names.values()), (name) => name.keys[0]);
+}
+
+const floorNames = perVenue(() => new WeakMap<Lexicon, Map<string | undefined, FloorName[]>>());
+
+function isFloorWord(typed: TypedWord | undefined, lexicon: Lexicon): boolean {
+  if (!typed) return false;
+  const { text } = typed.word;
+  if (lexicon.floorWords.has(text)) return true;
+  if (typed.isLocal || slipsForgiven(text.length) === 0) return false;
+  return Array.from(lexicon.floorWords).some((word) => isWithinSlips(text, word, 1, false));
+}
+
+/** The longest run of words that names a floor: "level 2", "2nd floor", "b1", "ground". */
+export function floorPhrase(
+  map: VenueMap,
+  typed: TypedWord[],
+  lexicon: Lexicon,
+): PlacePhrase | null {
+  const known = floorNames(map);
+  if (!known.has(lexicon)) known.set(lexicon, readFloorNames(map, lexicon));
+  const byFirstKey = known.get(lexicon)!;
+
+  let best: PlacePhrase | null = null;
+  typed.forEach(({ word }, at) =>
+    byFirstKey.get(keyOf(word, lexicon))?.forEach(({ keys, needsFloorWord, ids }) => {
+      let start = at;
+      let end = at + keys.length;
+      if (end > typed.length) return;
+      if (!keys.every((key, offset) => key === keyOf(typed[at + offset]!.word, lexicon))) return;
+      if (lexicon.ordinalEndings.has(typed[end]?.word.text ?? '')) end++;
+      if (isFloorWord(typed[start - 1], lexicon)) start--;
+      else if (isFloorWord(typed[end], lexicon)) end++;
+      const unclear = isNumber(word.text) || word.text === MINUS;
+      if (needsFloorWord && unclear && end - start === keys.length) return;
+      if (!best || end - start >= best.end - best.start) best = { start, end, ids };
+    }),
+  );
+  return best;
+}

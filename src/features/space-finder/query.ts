@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+
+import type { VenueMap } from '@/types/venue';
+
+import { lexiconOf, type Lexicon } from './lexicon';
+import { spaceIndexOf, type SpaceIndex } from './spaceIndex';
+import { readTypedWord, type TypedWord } from './typedWord';
+import { wordsOf } from './words';
+
+/** Longer text is cut here. What is left still finds a name that starts with it. */
+export const LONGEST_QUERY = 200;
+export const MOST_WORDS = 16;
+
+export interface Query {
+  map: VenueMap;
+  index: SpaceIndex;
+  lexicon: Lexicon;
+  words: TypedWord[];
+  /** The last word, if it stands apart as in "204 s" and unlike "204s". */
+  beingTyped: TypedWord | undefined;
+}
+
+const ENDS_IN_LOOSE_WORD = /\s[^\s\d]+\s*$/;
+
+export function readQuery(map: VenueMap, text: string, t: TFunction): Query {
+  const index = spaceIndexOf(map);
+  const lexicon = lexiconOf(t);
+  const kept = text.slice(0, LONGEST_QUERY);
+  const words = wordsOf(kept)
+    .slice(0, MOST_WORDS)
+    .map((word) => readTypedWord(word, index, lexicon));
+  const standsApart = words.length > 1 && ENDS_IN_LOOSE_WORD.test(kept);
+  return {
+    map,
+    index,
+    lexicon,
+    words,
+    beingTyped: standsApart ? words[words.length - 1] : undefined,
+  };
+}

@@ -1,0 +1,101 @@
+import type { TFunction } from 'i18next';
+
+import {
+  categoryOf,
+  describeSpace,
+  type SpaceDescription,
+} from '@/features/landmarks/describeSpace';
+import type { Reach } from '@/features/wayfinding/reach';
+import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
+import type { Category, Space, VenueMap } from '@/types/venue';
+
+import type { SearchRequest } from './findSpaces';
+import { highlighter, type TextRun } from './highlight';
+import { readQuery } from './query';
+import { accessOf, reachOf, type Access } from './visitor';
+import { wordsOf } from './words';
+
+/** All that a row shows. */
+export interface SpaceResult {
+  space: Space;
+  category: Category | undefined;
+  description: SpaceDescription;
+  name: TextRun[];
+  /** Null when there is none, or the name already holds it. */
+  code: TextRun[] | null;
+  /** The alias that explains the match, when the name and code do not. */
+  alias: TextRun[] | null;
+  /** Null when no route leads there, and undefined when no start is known. */
+  reach: Reach | null | undefined;
+  /** "42 m · 1 min". */
+  distance: string | null;
+  /** Outside accessible mode, only a space that the location calls accessible is marked. */
+  access: Access | null;
+  accessText: string | null;
+  /** The whole row on one line, for screen readers and the terminal. */
+  inWords: string;
+}
+
+const hasMatch = (runs: TextRun[] | null): boolean => Boolean(runs?.some((run) => run.matched));
+const spaced = (text: string): string => ` ${wordsOf(text).join(' ')} `;
+
+function distanceText(reach: SpaceResult['reach'], t: TFunction): string | null {
+  if (reach === undefined) return null;
+  if (reach === null) return t('finder.noRoute');
+  if (reach.cost === 0) return t('finder.atStart');
+  const metres = Math.max(1, Math.round(reach.metres));
+  const minutes = Math.max(1, walkingMinutes(reach.metres));
+  return `${t('common.metres', { metres })} · ${t('common.minutes', { minutes })}`;
+}
+
+/** Rows cost far more than ranking, so they are made one at a time, as they are drawn. */
+export function resultMaker(
+  map: VenueMap,
+  request: SearchRequest,
+  t: TFunction,
+): (space: Space) => SpaceResult {
+  const highlight = request.query
+    ? highlighter(readQuery(map, request.query, t))
+    : (text: string) => [{ text, matched: false }];
+
+  return (space) => {
+    const name = highlight(space.name);
+    const code =
+      space.code && !spaced(space.name).includes(spaced(space.code)) ? highlight(space.code) : null;
+    const explained = hasMatch(name) || hasMatch(code);
+    const reach = reachOf(map, request, space);
+    const usualAccess = space.accessible && space.categoryId !== null ? 'accessible' : null;
+    const access = request.accessible ? accessOf(map, space, reach) : usualAccess;
+    const accessText = access && t(`finder.access.${access}`);
+    const alias = explained ? null : (space.aliases.map(highlight).find(hasMatch) ?? null);
+    const description = describeSpace(map, space, t);
+    const distance = distanceText(reach, t);
+    const inWords = [
+      space.name,
+      code && space.code,
+      alias?.map((run) => run.text).join(''),
+      description.category,
+      description.floorLabel,
+      description.building,
+      description.landmark,
+      distance,
+      accessText,
+    ]
+      .filter(Boolean)
+      .join(', ');
+    const category = categoryOf(map, space);
+    return {
+      space,
+      category,
+      description,
+      name,
+      code,
+      alias,
+      reach,
+      distance,
+      access,
+      accessText,
+      inWords,
+    };
+  };
+}

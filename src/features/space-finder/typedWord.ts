@@ -1,0 +1,67 @@
+import { COST } from './costs';
+import type { Lexicon } from './lexicon';
+import type { SpaceIndex, SpaceList, Term } from './spaceIndex';
+import type { Matches } from './vocabulary';
+import { readWord, type Word } from './words';
+
+/** The spaces that meet a condition, cheapest first. A space may come more than once. */
+export type Finds = { cost: number; lists: SpaceList[] }[];
+
+/** One word of a query, with all that it may mean in this location. */
+export interface TypedWord {
+  word: Word;
+  terms: Matches<Term>;
+  finds: Finds;
+  /** What a space pays for lacking it, or undefined if it must not lack it. */
+  costOfLacking: number | undefined;
+  /** It is, or starts, a word of the location. */
+  isLocal: boolean;
+  namesCategory: boolean;
+}
+
+export function readTypedWord(text: string, index: SpaceIndex, lexicon: Lexicon): TypedWord {
+  const word = readWord(text);
+  const terms = index.vocabulary.direct(word);
+  const isLocal = terms.size > 0;
+  const costOfLacking = lexicon.optional.get(text);
+  // The letter of "k214" must not stand for every category with a word that starts so.
+  const isLetter = text.length === 1 && text < '\u2e80';
+  const everyday = isLetter ? null : lexicon.everyday.direct(word);
+  const unknown = !isLocal && !everyday?.size && costOfLacking === undefined;
+  index.vocabulary.addLoose(terms, word, unknown);
+  if (everyday && unknown) lexicon.everyday.addLoose(everyday, word, true);
+
+  const finds: Finds = [];
+  let namesCategory = false;
+  function add(spaces: SpaceList, cost: number): void {
+    if (spaces.length === 0) return;
+    let at = 0;
+    while (at < finds.length && finds[at]!.cost < cost) at++;
+    if (at < finds.length && finds[at]!.cost === cost) finds[at]!.lists.push(spaces);
+    else finds.splice(at, 0, { cost, lists: [spaces] });
+  }
+  function addCategory(spaces: SpaceList | undefined, cost: number): void {
+    if (!spaces) return;
+    namesCategory = true;
+    if (!finds.some((find) => find.cost <= cost && find.lists.includes(spaces))) add(spaces, cost);
+  }
+
+  everyday?.forEach((cost, { synonyms, categories, meansAccessible }) => {
+    synonyms.forEach(({ key }) =>
+      index.vocabulary.withKey(key)?.forEach((term) => {
+        terms.set(term, Math.min(cost + COST.synonym, terms.get(term) ?? Infinity));
+      }),
+    );
+    categories.forEach((named) =>
+      addCategory(index.byCategoryKey.get(named.key), cost + named.cost),
+    );
+    if (meansAccessible) add(index.accessible, costOfLacking ? cost : cost + COST.synonym);
+  });
+  terms.forEach((cost, { spaces, categories }) => {
+    add(spaces, cost);
+    if (categories && !isLetter)
+      categories.forEach((list) => addCategory(list, cost + COST.synonym));
+  });
+
+  return { word, terms, finds, costOfLacking, isLocal, namesCategory };
+}
