@@ -8,9 +8,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { NoticeHost } from '@/components/shell/NoticeHost';
 import { QuestionHost } from '@/components/shell/QuestionHost';
+import { STACK_LOOK } from '@/components/shell/stackLook';
+import { SettingsFaultPage } from '@/components/venues/SettingsFaultPage';
 import { useAppReady } from '@/hooks/useAppReady';
+import { useSessionExpiry } from '@/hooks/useSessionExpiry';
 import { translator } from '@/i18n/translator';
+import { settingsFault } from '@/lib/backend';
 import { queries } from '@/lib/queries';
+import { watchConnectivity } from '@/services/connectivityService';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -21,6 +26,8 @@ export default function AppFrame(): ReactElement | null {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+  useEffect(() => watchConnectivity(), []);
+  useSessionExpiry();
 
   if (!ready) return null;
   return (
@@ -28,7 +35,11 @@ export default function AppFrame(): ReactElement | null {
       <I18nextProvider i18n={translator}>
         <QueryClientProvider client={queries}>
           <StatusBar style="dark" />
-          <Stack screenOptions={{ headerShown: false }} />
+          {settingsFault ? (
+            <SettingsFaultPage fault={settingsFault} />
+          ) : (
+            <Stack screenOptions={{ ...STACK_LOOK, animation: 'fade' }} />
+          )}
           <NoticeHost />
           <QuestionHost />
         </QueryClientProvider>

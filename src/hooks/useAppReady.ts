@@ -6,8 +6,8 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import { restoreSessions } from '@/stores/accessStore';
 import { deviceStoresRead } from '@/stores/deviceStore';
-import '@/stores/preferencesStore';
 
 /** True once the fonts and the stored state are in memory. */
 export function useAppReady(): boolean {
@@ -20,7 +20,9 @@ export function useAppReady(): boolean {
   });
   const [storesRead, setStoresRead] = useState(false);
   useEffect(() => {
-    void deviceStoresRead().then(() => setStoresRead(true));
+    void deviceStoresRead()
+      .then(restoreSessions)
+      .then(() => setStoresRead(true));
   }, []);
   return storesRead && (fontsLoaded || fontError !== null);
 }

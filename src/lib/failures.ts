@@ -40,3 +40,8 @@ export function valueOf<T>(outcome: Outcome<T, Failure>): T {
   if (!outcome.ok) throw outcome.failure;
   return outcome.value;
 }
+
+/** True for faults of the connection or the server, which trying again may cure. */
+export function isPassing(kind: FailureKind): boolean {
+  return kind === 'unreachable' || kind === 'server';
+}

@@ -45,7 +45,7 @@ async function writeRow(key: string, state: object): Promise<void> {
   await inTurn(() => writeOverCopies(key, text));
 }
 
-function reportUnsaved(): void {
+export function reportUnsaved(): void {
   notify(translator.t('common.saveFailed'), 'error');
 }
 

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { FrontDoor } from '@/components/venues/FrontDoor';
+
+export default function EntryRoute(): ReactElement {
+  return <FrontDoor />;
+}

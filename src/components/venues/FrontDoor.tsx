@@ -1,0 +1,29 @@
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { LinkParams } from '@/features/links/venueLink';
+import { setPendingLink } from '@/stores/entryStore';
+
+const MAP_ALONE = {
+  routes: [
+    {
+      name: '(venue)',
+      state: { routes: [{ name: '(tabs)', state: { routes: [{ name: 'map' }] } }] },
+    },
+  ],
+};
+
+/**
+ * Every way into a location passes here. It drops all open screens and starts a new guard, so that
+ * going back never reaches a screen of the location before.
+ */
+export function FrontDoor({ link }: { link?: LinkParams }): null {
+  const navigation = useNavigation<{ reset: (state: typeof MAP_ALONE) => void }>();
+  useFocusEffect(
+    useCallback(() => {
+      if (link) setPendingLink(link);
+      navigation.reset(MAP_ALONE);
+    }, [link, navigation]),
+  );
+  return null;
+}

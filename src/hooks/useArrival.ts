@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+
+import { paths } from '@/constants/paths';
+import type { VenueLink } from '@/features/links/venueLink';
+import { spacesById } from '@/features/venue-index/lookups';
+import { endpointExists } from '@/features/wayfinding/planRoute';
+import { translator } from '@/i18n/translator';
+import { setPendingLink } from '@/stores/entryStore';
+import { setJourney, standAt } from '@/stores/journeyStore';
+import { notify } from '@/stores/noticeStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { recordUsage } from '@/stores/usageStore';
+import { centreOnSpace } from '@/stores/venueStore';
+import type { VenueMap } from '@/types/venue';
+
+function missingPart(map: VenueMap, link: VenueLink): 'placeGone' | 'startGone' | null {
+  if (link.kind === 'location') return null;
+  if (link.kind !== 'route') return spacesById(map).has(link.spaceId) ? null : 'placeGone';
+  if (!endpointExists(map, link.to)) return 'placeGone';
+  return link.from && !endpointExists(map, link.from) ? 'startGone' : null;
+}
+
+function follow(map: VenueMap, link: VenueLink): void {
+  const missing = missingPart(map, link);
+  if (missing) notify(translator.t(`venues.link.${missing}`));
+  if (link.kind === 'location' || missing === 'placeGone') return;
+  if (link.kind === 'route') {
+    setJourney(link.locationId, missing ? { ...link, from: null } : link);
+    router.push(paths.planRoute);
+    return;
+  }
+  const space = spacesById(map).get(link.spaceId)!;
+  if (link.kind === 'here') standAt(link.locationId, space);
+  centreOnSpace(space);
+}
+
+/** What happens once the guard has let the visitor into a location. */
+export function useArrival(map: VenueMap, link: VenueLink | null, checking: boolean): void {
+  const { id } = map.location;
+  useEffect(() => {
+    if (usePreferencesStore.getState().lastLocationId !== id) {
+      usePreferencesStore.setState({ lastLocationId: id });
+    }
+    setPendingLink(null);
+    recordUsage('location_opened', id);
+  }, [id]);
+
+  const followed = useRef(false);
+  useEffect(() => {
+    // The link may be newer than the copy, so nothing is called gone while the server is asked.
+    if (!link || followed.current || (checking && missingPart(map, link))) return;
+    followed.current = true;
+    follow(map, link);
+  }, [map, link, checking]);
+}

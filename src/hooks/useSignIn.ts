@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Refusal } from '@/services/accessService';
+import { dropEndedLocks, noteRestricted, signIn, useAccessStore } from '@/stores/accessStore';
+
+import { enterVenue } from './entering';
+
+interface SignIn {
+  submit: (code: string) => void;
+  busy: boolean;
+  refusal: Exclude<Refusal['error'], 'locked' | 'not_restricted'> | null;
+  clearRefusal: () => void;
+  /** Epoch milliseconds, while the form is locked. */
+  lockedUntil: number | undefined;
+}
+
+export function useSignIn(locationId: string): SignIn {
+  const lockedUntil = useAccessStore(
+    ({ locks }) => locks.find((lock) => lock.locationId === locationId)?.until,
+  );
+  useEffect(() => {
+    if (!lockedUntil) return undefined;
+    dropEndedLocks();
+    const timer = setInterval(dropEndedLocks, 1000);
+    return () => clearInterval(timer);
+  }, [lockedUntil]);
+
+  const { mutate, data, isPending, reset } = useMutation({
+    mutationFn: (code: string) => signIn(locationId, code),
+    gcTime: 0,
+  });
+
+  const onSuccess = (refusal: Refusal['error'] | null): void => {
+    if (refusal === 'not_restricted') noteRestricted(locationId, false);
+    if (refusal === null || refusal === 'not_restricted') enterVenue(locationId);
+  };
+
+  return {
+    submit: (code) => {
+      if (!isPending && !lockedUntil) mutate(code, { onSuccess });
+    },
+    busy: isPending,
+    refusal: !data || data === 'locked' || data === 'not_restricted' ? null : data,
+    clearRefusal: () => {
+      if (!isPending) reset();
+    },
+    lockedUntil,
+  };
+}

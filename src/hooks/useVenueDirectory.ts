@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { hasServer } from '@/lib/backend';
+import { failureKind, valueOf, type FailureKind } from '@/lib/failures';
+import { queryKeys, refetchInterval } from '@/lib/queries';
+import { listCopies } from '@/services/snapshotService';
+import { sampleVenue } from '@/services/venueSample';
+import { fetchListings } from '@/services/venueService';
+import type { VenueListing } from '@/types/venue';
+
+import { useOnline } from './useOnline';
+
+const NONE: VenueListing[] = [];
+
+interface VenueDirectory {
+  /** The server's list or, until it comes and while offline, the locations kept on the device. */
+  listings: VenueListing[];
+  loading: boolean;
+  /** `listings` came from the server since this screen opened. */
+  current: boolean;
+  failure: FailureKind | null;
+  retry: () => void;
+}
+
+export function useVenueDirectory(): VenueDirectory {
+  const offline = !useOnline() && hasServer;
+  const kept = useQuery({ queryKey: queryKeys.copies, queryFn: listCopies, gcTime: 0 });
+  const served = useQuery({
+    queryKey: queryKeys.listings,
+    queryFn: async ({ signal }): Promise<VenueListing[]> =>
+      hasServer ? valueOf(await fetchListings(signal)) : [sampleVenue().location],
+    initialData: NONE,
+    refetchInterval,
+  });
+  const failure = offline ? 'unreachable' : served.isError ? failureKind(served.error) : null;
+  // An empty answer proves nothing, so it does not hide what is kept.
+  const useServed = !failure && served.data.length > 0;
+
+  return {
+    listings: useServed ? served.data : ((hasServer ? kept.data : null) ?? NONE),
+    loading: kept.isPending || served.isFetching,
+    current: useServed && served.isFetchedAfterMount,
+    failure,
+    retry: () => void served.refetch(),
+  };
+}

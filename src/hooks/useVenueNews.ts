@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+
+import { hasServer } from '@/lib/backend';
+import { heldNews, liveNews, refreshVenue } from '@/stores/venueQueries';
+import type { NewsItem } from '@/types/venue';
+
+import { useVenueMap } from './useVenueMap';
+
+const NO_NEWS: NewsItem[] = [];
+
+export interface VenueNews {
+  items: NewsItem[];
+  /** There is nothing to show yet. */
+  loading: boolean;
+  /** The last request failed; `items` is the offline copy, if there is one. */
+  failed: boolean;
+  /** A call of `refresh` is under way. */
+  refreshing: boolean;
+  refresh: () => void;
+  /** Epoch milliseconds. Null for the bundled sample and before any news has come. */
+  updatedAt: number | null;
+  /** `items` is the server's complete, current list. */
+  confirmed: boolean;
+  /** True only when the server has confirmed that it no longer lists the item. */
+  isWithdrawn: (newsId: string) => boolean;
+}
+
+/** The open location's news. The guard does the fetching. */
+export function useVenueNews(): VenueNews {
+  const locationId = useVenueMap().location.id;
+  const { data: copy, isPending } = useQuery(heldNews(locationId));
+  const { data: ids, isError: failed } = useQuery({ ...liveNews(locationId), enabled: false });
+  const [refreshing, setRefreshing] = useState(false);
+  const confirmedIds = failed ? null : ids;
+
+  return {
+    items: copy?.items ?? NO_NEWS,
+    loading: isPending || (!copy && !failed),
+    failed,
+    refreshing,
+    refresh: useCallback(() => {
+      setRefreshing(true);
+      void refreshVenue(locationId).finally(() => setRefreshing(false));
+    }, [locationId]),
+    updatedAt: hasServer && copy ? copy.updatedAt : null,
+    confirmed: !!confirmedIds,
+    isWithdrawn: useCallback((newsId) => confirmedIds?.has(newsId) === false, [confirmedIds]),
+  };
+}

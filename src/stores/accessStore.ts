@@ -1,0 +1,110 @@
+import { randomUUID } from 'expo-crypto';
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+
+import { queries, queryKeys } from '@/lib/queries';
+import { hasExpired, requestSession, type Refusal, type Session } from '@/services/accessService';
+import { readSessions, writeSessions } from '@/services/accessVault';
+import { listCopies, removeCopy } from '@/services/snapshotService';
+
+import { createDeviceStore, reportUnsaved } from './deviceStore';
+import { forgetJourney } from './journeyStore';
+import { clearRecentSpaces } from './recentSpacesStore';
+
+const schema = z.object({
+  /** Names this device to the sign-in lock. Not the installId, which an analytics erase changes. */
+  deviceId: z.uuid(),
+  /** Locations known to need a session, so that they lead to sign-in even with no connection. */
+  restrictedIds: z.array(z.string()),
+  /** The server counts failures; this only keeps the end of its lock in view after a restart. */
+  locks: z.array(z.object({ locationId: z.string(), until: z.number() })),
+});
+
+export const useAccessStore = createDeviceStore<z.infer<typeof schema>>('access', schema, () => ({
+  deviceId: randomUUID(),
+  restrictedIds: [],
+  locks: [],
+}));
+
+export const useSessionStore = create<{ sessions: Session[] }>(() => ({ sessions: [] }));
+
+const elsewhere = <T extends { locationId: string }>(rows: T[], locationId: string): T[] =>
+  rows.filter((row) => row.locationId !== locationId);
+
+function setSession(locationId: string, session: Session | null): void {
+  const before = useSessionStore.getState().sessions;
+  const sessions = elsewhere(before, locationId).concat(session ?? []);
+  if (!session && sessions.length === before.length) return;
+  useSessionStore.setState({ sessions });
+  writeSessions(useAccessStore.getState().deviceId, sessions).catch(reportUnsaved);
+}
+
+export function tokenFor(locationId: string): string | undefined {
+  const { sessions } = useSessionStore.getState();
+  return sessions.find((each) => each.locationId === locationId && !hasExpired(each))?.token;
+}
+
+export function noteRestricted(locationId: string, restricted: boolean): void {
+  const { restrictedIds } = useAccessStore.getState();
+  if (restrictedIds.includes(locationId) === restricted) return;
+  const others = restrictedIds.filter((id) => id !== locationId);
+  useAccessStore.setState({ restrictedIds: restricted ? [...others, locationId] : others });
+  if (!restricted) setSession(locationId, null);
+}
+
+/** Removes what the device has stored of a location, apart from saved news. */
+export function forgetContent(locationId: string): void {
+  void removeCopy(locationId);
+  clearRecentSpaces(locationId);
+  forgetJourney(locationId);
+}
+
+/** For sign-out, expiry and a 401 alike. */
+export function endAccess(locationId: string): void {
+  noteRestricted(locationId, true);
+  // This also calls off any download, which would otherwise store the content again.
+  queries.removeQueries({ queryKey: queryKeys.venue(locationId) });
+  forgetContent(locationId);
+  setSession(locationId, null);
+}
+
+export function endExpiredSessions(): void {
+  const expired = useSessionStore.getState().sessions.filter(hasExpired);
+  for (const { locationId } of expired) endAccess(locationId);
+}
+
+/** Reads the sessions at launch, and clears up after those that ended while the app was closed. */
+export async function restoreSessions(): Promise<void> {
+  const { deviceId, restrictedIds } = useAccessStore.getState();
+  const [sessions, copies] = await Promise.all([
+    readSessions(deviceId).catch(() => []),
+    listCopies(),
+  ]);
+  useSessionStore.setState({ sessions });
+  const copyIds = copies.filter(({ restricted }) => restricted).map(({ id }) => id);
+  for (const locationId of new Set([...restrictedIds, ...copyIds])) {
+    if (!tokenFor(locationId)) endAccess(locationId);
+  }
+}
+
+/** Null when it succeeded. */
+export async function signIn(locationId: string, code: string): Promise<Refusal['error'] | null> {
+  const reply = await requestSession(locationId, code, useAccessStore.getState().deviceId);
+  const lockSeconds = reply.ok ? undefined : reply.failure.retryAfterSeconds;
+  // Written after every try, which also keeps the device id from the first failure on.
+  useAccessStore.setState(({ locks }) => ({
+    locks: elsewhere(locks, locationId).concat(
+      lockSeconds ? { locationId, until: Date.now() + lockSeconds * 1000 } : [],
+    ),
+  }));
+  if (!reply.ok) return reply.failure.error;
+  setSession(locationId, reply.value);
+  noteRestricted(locationId, true);
+  return null;
+}
+
+export function dropEndedLocks(): void {
+  const { locks } = useAccessStore.getState();
+  const running = locks.filter(({ until }) => until > Date.now());
+  if (running.length < locks.length) useAccessStore.setState({ locks: running });
+}
