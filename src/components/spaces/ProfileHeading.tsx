@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { categoryIcon } from '@/components/search/categoryIcon';
+import { Tag } from '@/components/ui/Tag';
+import { Txt } from '@/components/ui/Txt';
+import { describeSpace } from '@/features/landmarks/describeSpace';
+import { useVenueMap } from '@/hooks/useVenueMap';
+import { gap } from '@/theme/tokens';
+import type { Space } from '@/types/venue';
+
+export function ProfileHeading({ space }: { space: Space }): ReactElement {
+  const { t } = useTranslation();
+  const { category, floorLabel, building, landmark } = describeSpace(useVenueMap(), space, t);
+  return (
+    <View style={styles.heading}>
+      {category && <Tag label={category.label} icon={categoryIcon(category)} />}
+      <Txt role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        {space.name}
+      </Txt>
+      <Txt colour="inkSoft">
+        {[space.code, floorLabel, building, landmark].filter(Boolean).join(' · ')}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: gap.xs } });
