@@ -1,0 +1,49 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import type { VenueNews } from '@/hooks/useVenueNews';
+import { gap, palette } from '@/theme/tokens';
+
+interface NewsAbsentProps {
+  news: VenueNews;
+  /** Null until the server has confirmed why there is nothing to show. */
+  cause: 'empty' | 'gone' | null;
+}
+
+export function NewsAbsent({ news, cause }: NewsAbsentProps): ReactElement {
+  const { t } = useTranslation();
+  if (cause) {
+    return (
+      <BlankSlate
+        icon={Newspaper}
+        title={t(`content.news.${cause}`)}
+        body={t(`content.news.${cause}Body`)}
+      />
+    );
+  }
+  if (!news.failed || news.refreshing) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={palette.accent}
+        style={styles.spinner}
+      />
+    );
+  }
+  return (
+    <BlankSlate
+      icon={CloudOff}
+      title={t('content.news.failed')}
+      body={t('content.news.failedBody')}
+    >
+      <ActionButton label={t('common.retry')} onPress={() => void news.refresh()} />
+    </BlankSlate>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: gap.section } });
