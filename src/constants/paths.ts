@@ -11,7 +11,7 @@ export const paths = {
   space: (spaceId: string) => ({ pathname: '/space', params: { spaceId } }) as const,
   article: (newsId: string) => ({ pathname: '/article', params: { newsId } }) as const,
   planRoute: '/plan-route',
-  pickEndpoint: (end: 'start' | 'destination') =>
+  pickEndpoint: (end: 'start' | 'destination' | 'lost') =>
     ({ pathname: '/pick-endpoint', params: { end } }) as const,
   guidance: '/guidance',
 } as const;

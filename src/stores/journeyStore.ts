@@ -6,13 +6,15 @@ import {
   NO_JOURNEY,
   type Journey,
   type Plan,
+  type Trip,
 } from '@/features/journey/journeySchema';
-import { turnUpAt } from '@/features/journey/transitions';
-import type { Endpoint } from '@/types/route';
+import { leavesFloor } from '@/features/journey/progress';
+import { reachStep, turnUpAt } from '@/features/journey/transitions';
+import type { Endpoint, Route } from '@/types/route';
 import type { Space } from '@/types/venue';
 
 import { createDeviceStore } from './deviceStore';
-import { forgetFloor, stateFloor } from './positionStore';
+import { forgetFloor, stateFloor, usePositionStore } from './positionStore';
 
 const schema = z.object({
   journeys: z.array(z.object({ locationId: z.string(), journey: journeySchema })),
@@ -43,6 +45,20 @@ export function changeJourney(
 
 export function changePlan(locationId: string, fields: Partial<Plan>): void {
   changeJourney(locationId, (journey) => ({ ...journey, plan: { ...journey.plan, ...fields } }));
+}
+
+/** Moves guidance between two steps. Setting off is a move from step -1. */
+export function moveAlong(
+  locationId: string,
+  trip: Pick<Trip, 'from' | 'to' | 'accessible'>,
+  route: Route,
+  move: { from: number; to: number },
+): void {
+  const { statedFloor } = usePositionStore.getState();
+  if (statedFloor && leavesFloor(route.steps, move.from, move.to, statedFloor.floorId)) {
+    forgetFloor(locationId);
+  }
+  changeJourney(locationId, (journey, now) => reachStep(journey, trip, route, move.to, now));
 }
 
 /** For a "you are here" link, which gives both a start and a floor. */

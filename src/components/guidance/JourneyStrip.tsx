@@ -12,11 +12,10 @@ import { Txt } from '@/components/ui/Txt';
 import { paths } from '@/constants/paths';
 import { labelEndpoint } from '@/features/journey/endpoints';
 import type { Journey } from '@/features/journey/journeySchema';
-import { hasArrived, liveTrip } from '@/features/journey/progress';
+import { hasArrived } from '@/features/journey/progress';
 import { endTrip } from '@/features/journey/transitions';
-import { useJourney } from '@/hooks/useJourney';
+import { useTrip } from '@/hooks/useJourney';
 import { useKnownStart } from '@/hooks/useKnownStart';
-import { useLapsing } from '@/hooks/useLapsing';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { changeJourney } from '@/stores/journeyStore';
 import { corner, elevation, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
@@ -36,13 +35,12 @@ export function JourneyStrip(): ReactElement | null {
   const { t } = useTranslation();
   const map = useVenueMap();
   const start = useKnownStart();
-  const trip = useJourney((journey) => journey.trip);
-  const heading = useLapsing(
-    ({ now }) => (trip && !hasArrived(trip) && liveTrip(trip, now)?.to) || null,
-  );
+  const trip = useTrip();
+  const heading = trip && !hasArrived(trip) ? trip.to : null;
 
-  const destination = labelEndpoint(map, heading, t);
-  const place = destination ?? (start?.kind === 'position' ? null : labelEndpoint(map, start, t));
+  const destination = labelEndpoint(map, heading, t, 'destination');
+  const place =
+    destination ?? (start?.kind === 'position' ? null : labelEndpoint(map, start, t, 'start'));
   if (!place) return null;
   const kind = destination ? 'trip' : 'start';
   const { icon, colour, path, clear } = KINDS[kind];

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   ActivityIndicator,
   Pressable,
   StyleSheet,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -30,7 +31,10 @@ interface ActionButtonProps {
   disabled?: boolean;
   /** For screen readers, where several buttons share a label. */
   spokenLabel?: string;
+  /** Limits large text, where several buttons must share a row. */
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 export function ActionButton({
@@ -42,11 +46,14 @@ export function ActionButton({
   busy = false,
   disabled = false,
   spokenLabel = label,
+  maxTextScale,
   style,
+  ref,
 }: ActionButtonProps): ReactElement {
   const colours = LOOKS[look];
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}
@@ -68,7 +75,12 @@ export function ActionButton({
       ) : (
         <>
           {icon && <Glyph icon={icon} size="sm" colour={colours.ink} />}
-          <Txt variant="strong" colour={colours.ink} style={styles.label}>
+          <Txt
+            variant="strong"
+            colour={colours.ink}
+            maxFontSizeMultiplier={maxTextScale}
+            style={styles.label}
+          >
             {label}
           </Txt>
         </>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { corner, gap, palette } from '@/theme/tokens';
@@ -12,14 +12,15 @@ interface CalloutProps {
   icon: LucideIcon;
   title: string;
   body?: string;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A warning in the flow of a screen, read out when it appears. */
-export function Callout({ icon, title, body, children }: CalloutProps): ReactElement {
+export function Callout({ icon, title, body, style, children }: CalloutProps): ReactElement {
   useAnnouncement(body ? `${title}\n${body}` : title);
   return (
-    <View style={styles.callout}>
+    <View style={[styles.callout, style]}>
       <Glyph icon={icon} colour="warning" />
       <View style={styles.text}>
         <Txt variant="strong">{title}</Txt>

@@ -32,11 +32,15 @@ export function labelEndpoint(
   map: VenueMap,
   endpoint: Endpoint | null,
   t: TFunction,
+  end: 'start' | 'destination',
 ): EndpointLabel | null {
   const place = endpoint && locateEndpoint(map, endpoint);
   if (!place) return null;
   const floor = floorName(map, place.floorId, t);
-  if (endpoint.kind !== 'space') return { name: t(`journey.${endpoint.kind}`), detail: floor };
+  if (endpoint.kind !== 'space') {
+    const key = endpoint.kind === 'spot' ? 'spot' : (`position.${end}` as const);
+    return { name: t(`journey.${key}`), detail: floor };
+  }
   const { name, code } = spacesById(map).get(endpoint.spaceId)!;
   const addsCode = code !== null && !name.includes(code);
   return { name, detail: addsCode ? t('journey.pair', { first: code, second: floor }) : floor };

@@ -4,7 +4,7 @@ import type { Endpoint, FloorPoint } from '@/types/route';
 import type { VenueMap } from '@/types/venue';
 
 import { locateEndpoint } from './endpoints';
-import type { Whereabouts } from './journeySchema';
+import type { Plan, Whereabouts } from './journeySchema';
 
 export const WHEREABOUTS_LIFE_MS = 30 * 60_000;
 
@@ -25,4 +25,16 @@ export function knownStart(
   const stillThere =
     dot.floorId === place.floorId && metresBetween(dot.point, place.point) <= WORST_ACCURACY_M;
   return stillThere ? whereabouts.endpoint : dot;
+}
+
+/** What the planner's Start field holds. */
+export function plannedStart(
+  map: VenueMap,
+  { from }: Plan,
+  known: Endpoint | null,
+  dot: Endpoint | null,
+): Endpoint | null {
+  if (from === 'known') return known;
+  if (from?.kind === 'position') return dot;
+  return from && locateEndpoint(map, from) ? from : null;
 }

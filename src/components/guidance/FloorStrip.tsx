@@ -1,0 +1,101 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SymbolIcon } from '@/components/map/SymbolIcon';
+import { Glyph } from '@/components/ui/Glyph';
+import { toggleState } from '@/components/ui/toggleState';
+import { Txt } from '@/components/ui/Txt';
+import type { FloorStop } from '@/features/journey/routeViews';
+import { stopLabels } from '@/features/journey/wording';
+import { useVenueMap } from '@/hooks/useVenueMap';
+import { corner, elevation, gap, iconSize, palette, TOUCH_TARGET } from '@/theme/tokens';
+
+import { CHROME_TEXT_SCALE } from './textScale';
+
+/** The part of a map that the strip covers. */
+export const STRIP_INSETS = { top: TOUCH_TARGET, bottom: 0 };
+/** Leaves the end of the floor before in view. */
+const LEAD_IN = 72;
+
+interface FloorStripProps {
+  stops: FloorStop[];
+  shown: number;
+  onShow: (stop: number) => void;
+}
+
+/** The route's floors in walking order, over the top edge of a map. */
+export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = stopLabels(useVenueMap(), stops, t);
+  const scroller = useRef<ScrollView>(null);
+  const offsets = useRef<number[]>([]);
+  const reveal = (x = 0): void =>
+    scroller.current?.scrollTo({ x: Math.max(x - LEAD_IN, 0), animated: false });
+  useEffect(() => {
+    if (offsets.current[shown] !== undefined) reveal(offsets.current[shown]);
+  }, [shown]);
+
+  return (
+    <View role="group" aria-label={t('journey.guidance.floors')} style={styles.strip}>
+      <ScrollView
+        key={labels.join()}
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
+        {stops.map(({ via }, index) => {
+          const ink = index === shown ? 'surface' : 'ink';
+          const floor = labels[index]!;
+          return (
+            <Pressable
+              key={index}
+              {...toggleState(index === shown)}
+              aria-label={t('journey.guidance.floorStop', {
+                floor,
+                stop: index + 1,
+                total: stops.length,
+              })}
+              onPress={() => onShow(index)}
+              onLayout={({ nativeEvent: { layout } }) => {
+                offsets.current[index] = layout.x;
+                if (index === shown) reveal(layout.x);
+              }}
+              style={({ pressed }) => [styles.stop, pressed && styles.pressed]}
+            >
+              {via && <Glyph icon={ChevronRight} size="sm" colour="inkSoft" />}
+              <View style={[styles.pill, index === shown && styles.shown]}>
+                {via && <SymbolIcon symbol={via} size={iconSize.xs} color={palette[ink]} />}
+                <Txt variant="label" colour={ink} maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
+                  {floor}
+                </Txt>
+              </View>
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', top: 0, left: 0, maxWidth: '100%' },
+  row: { paddingHorizontal: gap.sm },
+  stop: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  pressed: { opacity: 0.7 },
+  pill: {
+    minWidth: TOUCH_TARGET,
+    minHeight: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: gap.xxs,
+    paddingHorizontal: 10,
+    borderRadius: corner.pill,
+    backgroundColor: palette.surface,
+    ...elevation.low,
+  },
+  shown: { backgroundColor: palette.ink },
+});

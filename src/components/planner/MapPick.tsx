@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BuildingPicker } from '@/components/map/BuildingPicker';
+import { FloorCanvas } from '@/components/map/FloorCanvas';
+import { LevelPicker } from '@/components/map/LevelPicker';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Txt } from '@/components/ui/Txt';
+import type { PlanTap } from '@/features/floor-plan/hitTest';
+import { labelEndpoint } from '@/features/journey/endpoints';
+import { floorsById } from '@/features/venue-index/lookups';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useShownFloor } from '@/hooks/useShownFloor';
+import { useVenueMap } from '@/hooks/useVenueMap';
+import { gap } from '@/theme/tokens';
+import type { Endpoint } from '@/types/route';
+
+/** A tap picks the space under it, or else that very spot. */
+export function MapPick({ onPick }: { onPick: (endpoint: Endpoint) => void }): ReactElement {
+  const { t } = useTranslation();
+  const map = useVenueMap();
+  const mapFloor = useShownFloor();
+  const [chosenId, setFloorId] = useState(mapFloor.id);
+  const floorId = floorsById(map).has(chosenId) ? chosenId : mapFloor.id;
+  const [picked, setPicked] = useState<Endpoint | null>(null);
+  const place = labelEndpoint(map, picked, t, 'start');
+  useAnnouncement(place && t('journey.spokenPlace', { ...place }));
+
+  function takeTap({ point, spaceId, floorId: otherBuilding }: PlanTap): void {
+    if (otherBuilding !== null) setFloorId(otherBuilding);
+    else
+      setPicked(spaceId === null ? { kind: 'spot', floorId, point } : { kind: 'space', spaceId });
+  }
+
+  return (
+    <>
+      <View style={styles.map}>
+        <FloorCanvas
+          floorId={floorId}
+          selectedSpaceId={picked?.kind === 'space' ? picked.spaceId : null}
+          pin={picked?.kind === 'spot' ? picked : null}
+          onTap={takeTap}
+          leading={(room) => <LevelPicker room={room} floorId={floorId} onChange={setFloorId} />}
+        />
+        <View style={styles.buildings}>
+          <BuildingPicker floorId={floorId} onChange={setFloorId} />
+        </View>
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.place}>
+          <Txt variant="strong" numberOfLines={2}>
+            {place?.name ?? t('journey.picker.tapMap')}
+          </Txt>
+          {place && (
+            <Txt variant="small" colour="inkSoft">
+              {place.detail}
+            </Txt>
+          )}
+        </View>
+        <ActionButton
+          label={t('journey.picker.confirm')}
+          disabled={!place}
+          onPress={() => picked && onPick(picked)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  buildings: { position: 'absolute', top: gap.sm, left: gap.sm },
+  footer: { gap: gap.xs, paddingHorizontal: gap.gutter, paddingVertical: gap.sm },
+  place: { minHeight: 42, justifyContent: 'center' },
+});

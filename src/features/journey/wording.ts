@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+
+import { floorsById } from '@/features/venue-index/lookups';
+import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
+import type { Route, RouteStep } from '@/types/route';
+import type { VenueMap } from '@/types/venue';
+
+import { floorName } from './endpoints';
+import type { FloorStop } from './routeViews';
+
+const distance = (metres: number, t: TFunction): string =>
+  t('common.metres', { metres: Math.max(1, Math.round(metres)) });
+
+export function distanceAndTime(metres: number, t: TFunction): string {
+  return t('journey.pair', {
+    first: distance(metres, t),
+    second: t('common.minutes', { minutes: Math.max(1, walkingMinutes(metres)) }),
+  });
+}
+
+export function floorChangeCount(route: Route, t: TFunction): string {
+  const changes = route.steps.filter((step) => step.floorChange).length;
+  const amount = changes > 1 ? 'many' : changes === 1 ? 'one' : 'none';
+  return t(`journey.planner.floorChanges.${amount}`, { changes });
+}
+
+/** Only a visitor who asked for a step-free route needs its barriers pointed out. */
+export const isMarked = (route: Route, step: RouteStep): boolean =>
+  route.accessible && step.barrier;
+
+/** All that the screen shows of a step, for a screen reader. */
+export function spokenStep(route: Route, index: number, t: TFunction): string {
+  const step = route.steps[index]!;
+  return [
+    t('journey.guidance.spokenStep', { step: index + 1, total: route.steps.length }),
+    step.text,
+    step.direction && t(`journey.guidance.${step.direction}`),
+    isMarked(route, step) && t('journey.guidance.barrier'),
+    ...step.cues.map((cue) => cue.text),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+/** On a route through several buildings, the first floor in each also names the building. */
+export function stopLabels(map: VenueMap, stops: FloorStop[], t: TFunction): string[] {
+  const floors = stops.map(({ floorId }) => floorsById(map).get(floorId)!);
+  const crossesOver = new Set(floors.map((floor) => floor.buildingId)).size > 1;
+  return floors.map(({ id, label, buildingId }, index) =>
+    crossesOver && buildingId !== floors[index - 1]?.buildingId ? floorName(map, id, t) : label,
+  );
+}
+
+/** A step's distance and floor. A ride that is recorded with no length shows none. */
+export function stepCaption(map: VenueMap, step: RouteStep, t: TFunction): string {
+  const floor = floorsById(map).get(step.floorId)!.label;
+  if (step.floorChange && step.distanceM === 0) return floor;
+  return t('journey.pair', { first: distance(step.distanceM, t), second: floor });
+}
