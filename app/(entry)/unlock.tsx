@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
@@ -12,13 +12,14 @@ import { Txt } from '@/components/ui/Txt';
 import { CodeField } from '@/components/venues/CodeField';
 import { paths } from '@/constants/paths';
 import { chooseVenue, leaveVenue } from '@/hooks/entering';
+import { useQueryParam } from '@/hooks/useQueryParam';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useVenueDirectory } from '@/hooks/useVenueDirectory';
 import { CODE_LENGTH } from '@/services/accessService';
 
 export default function UnlockScreen(): ReactElement {
-  const { venueId } = useLocalSearchParams();
-  if (!venueId || typeof venueId !== 'string') return <Redirect href={paths.venues} />;
+  const venueId = useQueryParam('venueId');
+  if (!venueId) return <Redirect href={paths.venues} />;
   return <UnlockForm key={venueId} venueId={venueId} />;
 }
 

@@ -7,6 +7,7 @@ import { useJourneyStore } from '@/stores/journeyStore';
 import { useNoticeStore } from '@/stores/noticeStore';
 import { usePositionStore } from '@/stores/positionStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useRecentSpacesStore } from '@/stores/recentSpacesStore';
 
 // The timers that free unused queries would keep Jest running.
 const defaults = queries.getDefaultOptions();
@@ -15,7 +16,13 @@ queries.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime:
 // Between tests and not in renderApp, so that a test can prepare a store or open the app twice.
 afterEach(() => {
   cleanup();
-  for (const store of [useEntryStore, useJourneyStore, usePositionStore, useNoticeStore]) {
+  for (const store of [
+    useEntryStore,
+    useJourneyStore,
+    usePositionStore,
+    useNoticeStore,
+    useRecentSpacesStore,
+  ]) {
     store.setState(store.getInitialState(), true);
   }
 });
