@@ -65,7 +65,7 @@ export function usePlanCamera(
     handle.current?.moveTo(target);
   };
 
-  const focusKey = wanted && focus?.key;
+  const focusKey = focus?.key;
   const seen = useRef({ focusKey, floor: plan.floor });
   const follow = useEffectEvent(() => {
     const before = seen.current;

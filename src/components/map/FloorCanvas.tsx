@@ -31,7 +31,7 @@ interface FloorCanvasProps extends SceneInput {
 }
 
 /** With less free height than this, controls lie in one row. */
-export const LOW_MAP = 250;
+const LOW_MAP = 250;
 const CREDIT_HEIGHT = 24;
 
 /** A floor's plan with its controls. It fills its parent. */
@@ -92,8 +92,8 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
   const { floor, shapes, standIn } = scene.plan;
   const names = {
     floor: floor.label,
-    other: standIn?.floor.label,
-    building: buildingsById(map).get(floor.buildingId)?.name,
+    other: standIn?.floor.label ?? '',
+    building: buildingsById(map).get(floor.buildingId)!.name,
   };
   const visible = boundsInView(view.camera, size, { top, bottom, left: 0, right: 0 });
   return (

@@ -1,7 +1,8 @@
+import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -40,6 +41,17 @@ export function MapSheet(props: MapSheetProps): ReactElement {
     onPullUp,
   } = props;
   const { t } = useTranslation();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => back.remove();
+    }, [onClose]),
+  );
+
   const offset = useSharedValue(PULL);
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
   const slid = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -58,7 +70,7 @@ export function MapSheet(props: MapSheetProps): ReactElement {
       aria-label={title}
       testID="map-sheet"
       onAccessibilityEscape={onClose}
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
       style={[styles.sheet, extent, slid]}
     >
       <View style={styles.handle} />
@@ -89,6 +101,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+    zIndex: 2,
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
     backgroundColor: palette.surface,

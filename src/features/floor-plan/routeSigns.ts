@@ -22,7 +22,7 @@ function passagesOf(steps: RouteStep[]): Passage[] {
     if (crossing < 0) open = null;
     else if (floorChange && open?.kind === kind) open.stops.push(path[crossing]!);
     else {
-      const passage = { kind, stops: path.slice(crossing - 1, crossing + 1) };
+      const passage: Passage = { kind, stops: path.slice(crossing - 1, crossing + 1) };
       passages.push(passage);
       open = floorChange ? passage : null;
     }
