@@ -2,6 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const tseslint = require('typescript-eslint');
 
+const bench = require('./bench/package.json');
+
 /** Each layer may import only the layers after it. */
 const LAYERS = ['components', 'hooks', 'stores', 'services', 'lib', 'features'];
 const SHARED = ['constants', 'i18n', 'theme', 'types'];
@@ -40,6 +42,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    // The benchmark installs its own packages when it first runs.
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: Object.keys(bench.dependencies) }] },
+  },
   {
     files: ['supabase/functions/**'],
     rules: { 'import/no-unresolved': ['error', { ignore: ['^npm:'] }] },
