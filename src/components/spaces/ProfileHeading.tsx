@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { categoryIcon } from '@/components/search/categoryIcon';
 import { Tag } from '@/components/ui/Tag';
 import { Txt } from '@/components/ui/Txt';
 import { describeSpace } from '@/features/landmarks/describeSpace';
@@ -15,7 +14,7 @@ export function ProfileHeading({ space }: { space: Space }): ReactElement {
   const { category, floorLabel, building, landmark } = describeSpace(useVenueMap(), space, t);
   return (
     <View style={styles.heading}>
-      {category && <Tag label={category.label} icon={categoryIcon(category)} />}
+      {category ? <Tag label={category} /> : null}
       <Txt role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {space.name}
       </Txt>
