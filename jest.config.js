@@ -8,7 +8,6 @@ const TRANSFORMED = [
   'standard-navigation',
   'lucide-react-native',
   '@shopify/flash-list',
-  '@gorhom',
 ];
 
 /** Screens, hooks, stores and services run once under each phone's preset. */
