@@ -16,6 +16,13 @@ const config: ExpoConfig = {
   android: {
     package: 'org.indoormapping.app',
     adaptiveIcon: { foregroundImage: './assets/icons/adaptive.png', backgroundColor: '#FC5A03' },
+    // Expo's template asks for these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
   },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
