@@ -31,7 +31,7 @@ interface FloorCanvasProps extends SceneInput {
 }
 
 /** With less free height than this, controls lie in one row. */
-const LOW_MAP = 250;
+export const LOW_MAP = 250;
 const CREDIT_HEIGHT = 24;
 
 /** A floor's plan with its controls. It fills its parent. */
