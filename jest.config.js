@@ -32,6 +32,7 @@ const phone = (platform) => ({
 const node = (displayName, testMatch) => ({
   displayName,
   testEnvironment: 'node',
+  moduleFileExtensions: ['js', 'cjs', 'json', 'ts', 'native.ts', 'node'],
   testMatch,
   moduleNameMapper: alias,
 });

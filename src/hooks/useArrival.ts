@@ -11,7 +11,7 @@ import { setJourney, standAt } from '@/stores/journeyStore';
 import { notify } from '@/stores/noticeStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { recordUsage } from '@/stores/usageStore';
-import { centreOnSpace } from '@/stores/venueStore';
+import { centreOnPoint, centreOnSpace } from '@/stores/venueStore';
 import type { VenueMap } from '@/types/venue';
 
 function missingPart(map: VenueMap, link: VenueLink): 'placeGone' | 'startGone' | null {
@@ -31,8 +31,12 @@ function follow(map: VenueMap, link: VenueLink): void {
     return;
   }
   const space = spacesById(map).get(link.spaceId)!;
-  if (link.kind === 'here') standAt(link.locationId, space);
-  centreOnSpace(space);
+  if (link.kind === 'here') {
+    standAt(link.locationId, space);
+    centreOnPoint(space);
+  } else {
+    centreOnSpace(space);
+  }
 }
 
 /** What happens once the guard has let the visitor into a location. */

@@ -6,7 +6,21 @@ export type ServerSettings =
   | { kind: 'faulty'; fault: SettingsFault };
 
 function isHttpUrl(text: string): boolean {
-  return /^https?:\/\/[^\s?#]+$/i.test(text) && URL.canParse(text);
+  try {
+    return /^https?:\/\/[^\s?#]+$/i.test(text) && new URL(text).username === '';
+  } catch {
+    return false;
+  }
+}
+
+/** The older kind of key is a JWT that names its role. */
+function isSecretKey(key: string): boolean {
+  const claims = key.split('.')[1]?.replaceAll('-', '+').replaceAll('_', '/') ?? '';
+  try {
+    return key.startsWith('sb_secret_') || atob(claims).includes('"service_role"');
+  } catch {
+    return false;
+  }
 }
 
 /** Only the absence of both settings means the sample: a mistake in one must not hide behind it. */
@@ -16,7 +30,7 @@ export function readServerSettings(url: string | null, key: string | null): Serv
   if (!key) return faulty('noKey');
   if (!isHttpUrl(url)) return faulty('badUrl');
   if (!/^[\w.-]+$/.test(key)) return faulty('badKey');
-  if (key.startsWith('sb_secret_')) return faulty('secretKey');
+  if (isSecretKey(key)) return faulty('secretKey');
   // The REST endpoint is often copied in place of the project's address. The SDK adds that path.
   return { kind: 'server', url: url.replace(/\/rest\/v1\/?$/, ''), key };
 }

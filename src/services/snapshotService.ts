@@ -49,7 +49,10 @@ export function readMapCopy(locationId: string): Promise<MapCopy | null> {
     const record = await shelf.readRecord(locationId);
     if (!record) return null;
     const pieces = await shelf.readPart(record.listing, record.map);
-    if (!pieces) return shelf.removeRecord(locationId).then(() => null);
+    if (!pieces) {
+      await shelf.removeRecord(locationId);
+      return null;
+    }
     // It was validated before it was stored, and the checksum shows that it has not changed.
     const map = unpackMap(unsqueeze(pieces) as PackedMap);
     return { map, revision: record.revision, updatedAt: record.map.updatedAt };
@@ -69,9 +72,13 @@ export function readNewsCopy(locationId: string): Promise<NewsCopy | null> {
 export function keepMap(map: VenueMap, revision: string): Promise<boolean> {
   return onShelf(false, async () => {
     const listing = map.location;
+    const earlier = await shelf.readRecord(listing.id);
+    if (earlier?.revision === revision) {
+      await shelf.writeRecord({ ...earlier, map: { ...earlier.map, updatedAt: Date.now() } });
+      return true;
+    }
     const pieces = await squeeze(packMap(map));
     if (!fits(pieces)) return false;
-    const earlier = await shelf.readRecord(listing.id);
     return replacing(async () =>
       shelf.writeRecord({
         formatVersion: 1,
@@ -104,14 +111,11 @@ export function keepNews(locationId: string, items: NewsItem[]): Promise<boolean
   });
 }
 
-/** Notes that the location is in use, and that its copy is current if it has `confirmedRevision`. */
-export function touchCopy(locationId: string, confirmedRevision?: string): Promise<void> {
+/** Notes that the location is in use, which puts it last in line for eviction. */
+export function touchCopy(locationId: string): Promise<void> {
   return onShelf(undefined, async () => {
     const record = await shelf.readRecord(locationId);
-    if (!record) return;
-    const usedAt = Date.now();
-    const updatedAt = record.revision === confirmedRevision ? usedAt : record.map.updatedAt;
-    await shelf.writeRecord({ ...record, usedAt, map: { ...record.map, updatedAt } });
+    if (record) await shelf.writeRecord({ ...record, usedAt: Date.now() });
   });
 }
 

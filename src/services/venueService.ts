@@ -26,10 +26,7 @@ const statusSchema = z.union([
     state: z.literal('ok'),
     revision: z.string(),
     location: z.looseObject({ id: z.string(), restricted: z.boolean() }),
-    counts: z.pipe(
-      z.record(z.string(), z.int()).check(z.refine((counts) => LISTS.every((l) => l in counts))),
-      z.transform((counts) => counts as Record<ListName, number>),
-    ),
+    counts: z.record(z.enum(LISTS), z.int()),
   }),
 ]);
 
@@ -74,7 +71,8 @@ async function readMapRows(
   const pages = MAP_LISTS.reduce((sum, list) => sum + counts[list] / TABLES[list].pageRows, 0);
   let pagesRead = 0;
   const lists = new AbortController();
-  const caller = { token, signal: signal ? AbortSignal.any([signal, lists.signal]) : lists.signal };
+  signal?.addEventListener('abort', () => lists.abort());
+  const caller = { token, signal: lists.signal };
   const reads = MAP_LISTS.map(async (list) => [
     list,
     await readList(list, location.id, counts[list], caller, (rows) => {

@@ -13,6 +13,7 @@ import { fetchNews, type LiveNews } from '@/services/newsService';
 import * as copies from '@/services/snapshotService';
 import { sampleNews, sampleVenue } from '@/services/venueSample';
 import { downloadMap, fetchStatus, type VenueStatus } from '@/services/venueService';
+import type { VenueMap } from '@/types/venue';
 
 import { endAccess, forgetContent, noteRestricted, tokenFor } from './accessStore';
 import { notify } from './noticeStore';
@@ -37,62 +38,70 @@ function hold<T>({ queryKey }: UseQueryOptions<T>, content: T): void {
   queries.setQueryData(queryKey, content);
 }
 
-/** Map and news ask together and so share one call. */
+/** Map and news ask together, and so share one call. */
 function checkStatus(locationId: string): Promise<VenueStatus> {
+  const token = tokenFor(locationId);
   return queries.fetchQuery({
-    queryKey: queryKeys.venue(locationId, 'live', 'status'),
-    queryFn: async ({ signal }) =>
-      valueOf(await fetchStatus(locationId, { token: tokenFor(locationId), signal })),
+    // With the token in the key, a late refusal of an earlier session cannot end a new one.
+    queryKey: [...queryKeys.venue(locationId, 'live', 'status'), token],
+    queryFn: async ({ signal }) => valueOf(await fetchStatus(locationId, { token, signal })),
   });
 }
 
-async function renewMap(locationId: string, signal: AbortSignal): Promise<null> {
-  if (!hasServer) {
-    const map = sampleVenue();
-    if (map.location.id !== locationId) throw new Failure('gone');
-    hold(heldMap(locationId), { map, revision: 'bundled', updatedAt: Date.now() });
-    return null;
-  }
+/** The user has been told of these, and packing them again at each check would be in vain. */
+const unkept = new WeakSet<VenueMap>();
 
+/** Also brings back a copy that was evicted while its map stayed in memory. */
+async function ensureKept({ map, revision }: copies.MapCopy): Promise<void> {
+  if (unkept.has(map) || (await copies.keepMap(map, revision))) return;
+  unkept.add(map);
+  notify(translator.t('venues.mapNotKept'));
+}
+
+async function renewMap(locationId: string, signal: AbortSignal): Promise<null> {
   useDownloadStore.setState({ percent: 0 });
+  void copies.touchCopy(locationId);
   const [status, held] = await Promise.all([
     checkStatus(locationId),
     queries.ensureQueryData(heldMap(locationId)),
-    copies.touchCopy(locationId),
   ]);
   if (signal.aborted) return null;
-  noteRestricted(locationId, status.location.restricted);
-  if (held?.revision === status.revision) {
-    hold(heldMap(locationId), { ...held, updatedAt: Date.now() });
-    void copies.touchCopy(locationId, held.revision);
-    return null;
-  }
 
-  const fresh = valueOf(
-    await downloadMap(status, { token: tokenFor(locationId), signal }, (fraction) =>
-      useDownloadStore.setState({ percent: Math.round(fraction * 100) }),
-    ),
-  );
+  const showProgress = (fraction: number): void =>
+    useDownloadStore.setState({ percent: Math.round(fraction * 100) });
+  const current =
+    held?.revision === status.revision
+      ? { ...held, updatedAt: Date.now() }
+      : valueOf(await downloadMap(status, { token: tokenFor(locationId), signal }, showProgress));
   if (signal.aborted) return null;
-  hold(heldMap(locationId), fresh);
-  void copies.keepMap(fresh.map, fresh.revision).then((kept) => {
-    if (!kept) notify(translator.t('venues.mapNotKept'));
-  });
+
+  noteRestricted(locationId, current.map.location.restricted);
+  hold(heldMap(locationId), current);
+  void ensureKept(current);
   return null;
 }
 
 async function renewNews(locationId: string, signal: AbortSignal): Promise<LiveNews['ids'] | null> {
   const caller = { token: tokenFor(locationId), signal };
-  const { items, ids } = hasServer
-    ? valueOf(await fetchNews(await checkStatus(locationId), caller))
-    : sampleNews();
+  const { items, ids } = valueOf(await fetchNews(await checkStatus(locationId), caller));
   if (signal.aborted) return null;
   hold(heldNews(locationId), { items, updatedAt: Date.now() });
-  if (hasServer) {
-    void copies.keepNews(locationId, items).then((kept) => {
-      if (!kept) notify(translator.t('venues.newsNotKept'));
-    });
-  }
+  void copies.keepNews(locationId, items).then((kept) => {
+    if (!kept) notify(translator.t('venues.newsNotKept'));
+  });
+  return ids;
+}
+
+async function openSampleMap(locationId: string): Promise<null> {
+  const map = sampleVenue();
+  if (map.location.id !== locationId) throw new Failure('gone');
+  hold(heldMap(locationId), { map, revision: 'bundled', updatedAt: Date.now() });
+  return null;
+}
+
+async function openSampleNews(locationId: string): Promise<LiveNews['ids']> {
+  const { items, ids } = sampleNews();
+  hold(heldNews(locationId), { items, updatedAt: Date.now() });
   return ids;
 }
 
@@ -121,9 +130,9 @@ function live<T>(
   });
 }
 
-export const liveMap = live('map', renewMap);
+export const liveMap = live('map', hasServer ? renewMap : openSampleMap);
 /** Its data is the ids of the news that the server last listed. */
-export const liveNews = live('news', renewNews);
+export const liveNews = live('news', hasServer ? renewNews : openSampleNews);
 
 /** Asks the server again about the open location. A download under way carries on. */
 export async function refreshVenue(locationId: string): Promise<void> {

@@ -1,5 +1,11 @@
 export const entries = new Map();
 
-export const getItemAsync = async (key) => entries.get(key) ?? null;
-export const setItemAsync = async (key, value) => void entries.set(key, value);
-export const deleteItemAsync = async (key) => void entries.delete(key);
+/** The real module's rule for keys. */
+function checked(key) {
+  if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
+  return key;
+}
+
+export const getItemAsync = async (key) => entries.get(checked(key)) ?? null;
+export const setItemAsync = async (key, value) => void entries.set(checked(key), value);
+export const deleteItemAsync = async (key) => void entries.delete(checked(key));

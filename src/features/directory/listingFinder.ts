@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { fold } from '@/features/space-finder/fold';
 import type { VenueListing } from '@/types/venue';
-
-const fold = (text: string): string => text.toLowerCase();
 
 /** Sorts the picker's rows by name, and returns a filter over their name, city and type. */
 export function listingFinder(

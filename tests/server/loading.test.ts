@@ -1,0 +1,123 @@
+import { readVenue } from '@/features/venue-file/readVenue';
+
+import campus from '../../assets/sample/campus.json';
+import { publishCorridor, removeCorridors } from '../support/corridorVenue';
+import { operatorClient, removeVenue, uniqueId } from '../support/operator';
+import { launch } from '../support/phone';
+
+afterAll(removeCorridors);
+
+const edit = (table, locationId, fields) =>
+  operatorClient().from(table).update(fields).eq('location_id', locationId).throwOnError();
+
+test('a loaded location equals the file that was published', async () => {
+  const { venue } = readVenue(campus).value;
+  const app = await launch();
+  expect(await app.contact('sample-campus')).toBeNull();
+  expect((await app.shown('sample-campus')).map).toEqual({ ...venue, newsItems: [] });
+});
+
+test.each([1000, 300])('over 1,000 nodes load whole with the row cap at %i', async (cap) => {
+  const id = await publishCorridor({ nodes: 2001 });
+  const app = await launch();
+  app.network = async ({ name, pass }) =>
+    name === 'location_status'
+      ? pass()
+      : Response.json((await (await pass()).json()).slice(0, cap));
+  expect(await app.contact(id)).toBeNull();
+  const { map } = await app.shown(id);
+  expect(map.graphNodes.map((node) => node.id)).toEqual(
+    Array.from({ length: 2001 }, (_, n) => `n${n}`),
+  );
+  expect(map.graphEdges).toHaveLength(2000);
+});
+
+test('an id stays text in every query and storage key', async () => {
+  const id = await publishCorridor({}, uniqueId(`a/b?c=d&e, "f" (g).%20 é`));
+  const app = await launch();
+  expect(await app.contact(id)).toBeNull();
+  expect((await app.fetchListings()).value).toContainEqual(expect.objectContaining({ id }));
+  expect((await (await app.restart()).shown(id)).map.location.id).toBe(id);
+});
+
+test('a malformed profile or news row costs only itself', async () => {
+  const id = await publishCorridor();
+  await edit('spaces', id, { profile: { hours: 'all day' } });
+  const added = { location_id: id, category_id: 'custom', type: 'news', title: 'Sound', body: '' };
+  await operatorClient().from('news_items').insert(added).throwOnError();
+  const app = await launch();
+  app.network = async ({ name, pass }) => {
+    if (name !== 'news_items') return pass();
+    const rows = await (await pass()).json();
+    return Response.json(rows.map((row) => (row.id === 'notice' ? { ...row, type: 7 } : row)));
+  };
+  expect(await app.contact(id)).toBeNull();
+  const { map, news } = await app.shown(id);
+  expect(map.spaces.map(({ name }) => name)).toEqual(['Main Door', 'Old Library']);
+  expect(news.map(({ title }) => title)).toEqual(['Sound']);
+});
+
+test('a location past a limit is refused before any of it is downloaded', async () => {
+  const app = await launch();
+  app.network = async ({ pass }) => {
+    const status = await (await pass()).json();
+    return Response.json({ ...status, counts: { ...status.counts, spaces: 1_000_000 } });
+  };
+  expect(await app.contact('sample-campus')).toBe('tooLarge');
+  expect(app.requests).toHaveLength(1);
+});
+
+describe('a location that was loaded before', () => {
+  let id, app;
+  beforeEach(async () => {
+    id = await publishCorridor();
+    app = await launch();
+    await app.contact(id);
+    app = await app.restart();
+  });
+
+  test('opens with no request, however old its copy is', async () => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-01'));
+    const { map, news } = await app.shown(id).finally(() => now.mockRestore());
+    expect([map.spaces[1].name, news[0].title]).toEqual(['Old Library', 'Old Library reopens']);
+    expect(app.requests).toEqual([]);
+  });
+
+  test('costs one status call and its news while unchanged, and keeps its indexes', async () => {
+    const { map } = await app.shown(id);
+    await app.contact(id);
+    expect(app.requests.map(({ name }) => name)).toEqual(['location_status', 'news_items']);
+    expect((await app.shown(id)).map).toBe(map);
+  });
+
+  test('takes a new publish on the next contact, and leaves no old chunks', async () => {
+    const chunks = app.storage.keys('indoor.chunk.').length;
+    await publishCorridor({ room: 'New Library' }, id);
+    await app.contact(id);
+    expect((await app.shown(id)).map.spaces[1].name).toBe('New Library');
+    expect((await (await app.restart()).shown(id)).map.spaces[1].name).toBe('New Library');
+    expect(app.storage.keys('indoor.chunk.')).toHaveLength(chunks);
+  });
+
+  test('loses its last news item on the next contact after it is withdrawn', async () => {
+    await edit('news_items', id, { withdrawn: true });
+    expect(await app.contact(id)).toBeNull();
+    expect((await app.shown(id)).news).toEqual([]);
+    expect((await (await app.restart()).shown(id)).news).toEqual([]);
+  });
+
+  test('leaves the device on the next contact after it is deleted', async () => {
+    await removeVenue(id);
+    expect(await app.contact(id)).toBe('gone');
+    expect(await app.shown(id)).toEqual({ map: null, news: null });
+    expect(app.storage.keys('indoor.c')).toEqual([]);
+  });
+
+  test('needs sign-in on the next contact after it becomes restricted', async () => {
+    await publishCorridor({ restricted: true }, id);
+    await app.contact(id);
+    expect(app.useAccessStore.getState().restrictedIds).toEqual([id]);
+    expect(await app.shown(id)).toEqual({ map: null, news: null });
+    expect(app.storage.keys('indoor.c')).toEqual([]);
+  });
+});
