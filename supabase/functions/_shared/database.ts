@@ -1,4 +1,4 @@
-import { createClient } from 'npm:@supabase/supabase-js@2.109.0';
+import { createClient } from '@supabase/supabase-js';
 
 const secretKeys: { default: string } = JSON.parse(Deno.env.get('SUPABASE_SECRET_KEYS')!);
 

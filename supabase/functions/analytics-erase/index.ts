@@ -1,4 +1,4 @@
-import * as z from 'npm:zod@4.7.3/mini';
+import * as z from 'zod/mini';
 
 import { database } from '../_shared/database.ts';
 import { serveJson } from '../_shared/serveJson.ts';

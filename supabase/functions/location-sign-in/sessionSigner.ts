@@ -1,5 +1,5 @@
-import { importJWK, SignJWT } from 'npm:jose@6.3.3';
-import * as z from 'npm:zod@4.7.3/mini';
+import { importJWK, SignJWT } from 'jose';
+import * as z from 'zod/mini';
 
 export interface Session {
   locationId: string;
