@@ -4,6 +4,7 @@ import { reviewVenue } from '@/features/venue-file/reviewVenue';
 import type { VenueFile } from '@/types/venue';
 
 import { counted, inspectVenueFile, problemLines } from './readFile';
+import { print } from './terminal';
 
 /** Prints the file's warnings and a summary. Throws if it has errors. */
 export function checkVenueFile(path: string): VenueFile {
@@ -17,9 +18,9 @@ export function checkVenueFile(path: string): VenueFile {
     counted(venue.graphEdges.length, 'edge'),
     counted(venue.newsItems.length, 'news item'),
   ].join(', ');
-  for (const line of problemLines('warning', warnings)) console.log(line);
+  for (const line of problemLines('warning', warnings)) print(line);
   const caveat = warnings.length > 0 ? `, with ${counted(warnings.length, 'warning')}` : '';
-  console.log(`${venue.location.name} is valid${caveat}: ${contents}.`);
+  print(`${venue.location.name} is valid${caveat}: ${contents}.`);
   return venue;
 }
 

@@ -1,36 +1,61 @@
+import { print, printError } from './terminal';
+
 interface Command {
   usage: string;
+  does: string;
   /** Loaded on use, so that `check` does not wait for the database client. */
   load(): Promise<{ run(args: string[]): Promise<void> }>;
 }
 
-const COMMANDS = new Map<string, Command>([
-  ['check', { usage: 'FILE', load: () => import('./check') }],
-  ['publish', { usage: 'FILE [--overwrite]', load: () => import('./publish') }],
-  ['code', { usage: 'LOCATION_ID [--revoke-earlier]', load: () => import('./code') }],
-  [
-    'search',
-    {
+const COMMANDS = new Map(
+  Object.entries<Command>({
+    check: {
+      usage: 'FILE',
+      does: "Lists a venue file's errors (exit 1) and warnings (exit 0).",
+      load: () => import('./check'),
+    },
+    publish: {
+      usage: 'FILE [--overwrite]',
+      does: "Checks the file, then replaces that location's map. Needs SUPABASE_URL and SUPABASE_SECRET_KEY.",
+      load: () => import('./publish'),
+    },
+    code: {
+      usage: 'LOCATION_ID [--revoke-earlier]',
+      does: 'Issues an access code for a restricted location. Needs SUPABASE_URL and SUPABASE_SECRET_KEY.',
+      load: () => import('./code'),
+    },
+    search: {
       usage: 'FILE QUERY… [--from SPACE_ID] [--accessible] [--json]',
+      does: 'Lists what the Search screen would.',
       load: () => import('./search'),
     },
-  ],
-]);
+  }),
+);
 
 const USAGE = [
   'Usage: npm run -s venue -- COMMAND',
-  ...Array.from(COMMANDS, ([name, { usage }]) => `  ${name} ${usage}`),
-].join('\n');
+  ...[...COMMANDS].flatMap(([name, { usage, does }]) => ['', `  ${name} ${usage}`, `    ${does}`]),
+];
+
+const asksForHelp = (word?: string): boolean => word === '--help' || word === '-h';
 
 async function main([name, ...args]: string[]): Promise<void> {
-  if (name === 'help' || name === '--help' || args[0] === '--help') return console.log(USAGE);
+  if (name === 'help' || asksForHelp(name)) return USAGE.forEach(print);
   const command = COMMANDS.get(name ?? '');
-  if (!command) throw new Error(name ? `There is no command "${name}".\n${USAGE}` : USAGE);
+  if (!command) {
+    throw new Error([...(name ? [`There is no command "${name}".`] : []), ...USAGE].join('\n'));
+  }
+
+  const usage = `Usage: venue ${name} ${command.usage}`;
+  if (args.some(asksForHelp)) return [usage, command.does].forEach(print);
   const { run } = await command.load();
-  await run(args);
+  await run(args).catch((error: NodeJS.ErrnoException) => {
+    const isMisuse = String(error.code).startsWith('ERR_PARSE_ARGS');
+    throw isMisuse ? new Error(`${error.message.split(/\.\s/)[0]}.\n${usage}`) : error;
+  });
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
+  error.message.split('\n').forEach(printError);
   process.exitCode = 1;
 });
