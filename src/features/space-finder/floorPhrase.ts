@@ -54,8 +54,9 @@ function isFloorWord(typed: TypedWord | undefined, lexicon: Lexicon): boolean {
   if (!typed) return false;
   const { text } = typed.word;
   if (lexicon.floorWords.has(text)) return true;
-  if (typed.isLocal || slipsForgiven(text.length) === 0) return false;
-  return Array.from(lexicon.floorWords).some((word) => isWithinSlips(text, word, 1, false));
+  if (text.length < 3 || isNumber(text)) return false;
+  const slips = typed.isLocal ? 0 : slipsForgiven(text.length);
+  return Array.from(lexicon.floorWords).some((word) => isWithinSlips(text, word, slips, true));
 }
 
 /** The longest run of words that names a floor: "level 2", "2nd floor", "b1", "ground". */
@@ -78,7 +79,8 @@ export function floorPhrase(
       if (lexicon.ordinalEndings.has(typed[end]?.word.text ?? '')) end++;
       if (isFloorWord(typed[start - 1], lexicon)) start--;
       else if (isFloorWord(typed[end], lexicon)) end++;
-      const unclear = isNumber(word.text) || word.text === MINUS;
+      const isGround = keys[0] === '0' && !isNumber(word.text);
+      const unclear = (isNumber(keys[0]!) && !isGround) || word.text === MINUS;
       if (needsFloorWord && unclear && end - start === keys.length) return;
       if (!best || end - start >= best.end - best.start) best = { start, end, ids };
     }),

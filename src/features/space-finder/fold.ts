@@ -15,20 +15,19 @@ const SPELT_OUT: Record<string, string> = {
 };
 
 const APOSTROPHES = "'`´‘’ʼʻ′＇";
-const NEEDS_FOLDING = /[^ -&(-_a-~]/;
+const PLAIN = /^[ -&(-_a-~]*$/;
 /** Accents, Hebrew and Arabic vowel points, and characters with no width. */
 const MARKS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u0640\u00ad\u200b-\u200f]/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA = 0x60;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
-const foldedByCode = new Map<number, string>();
+const foldedUnits: Record<string, string | undefined> = {};
 
 /** Folds one UTF-16 unit, so that a match can be traced back to the letters that it came from. */
-export function foldUnit(code: number): string {
-  let folded = foldedByCode.get(code);
+export function foldUnit(unit: string): string {
+  let folded = foldedUnits[unit];
   if (folded === undefined) {
-    const unit = String.fromCharCode(code);
     const plain = unit
       .normalize('NFKD')
       .toLowerCase()
@@ -36,15 +35,15 @@ export function foldUnit(code: number): string {
       .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
       .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
     folded = APOSTROPHES.includes(unit) ? '' : (SPELT_OUT[plain] ?? plain);
-    foldedByCode.set(code, folded);
+    foldedUnits[unit] = folded;
   }
   return folded;
 }
 
 /** Text without case, accents, ligatures, width or apostrophes. */
 export function fold(text: string): string {
-  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
+  if (PLAIN.test(text)) return text.toLowerCase();
   let folded = '';
-  for (let at = 0; at < text.length; at++) folded += foldUnit(text.charCodeAt(at));
+  for (let at = 0; at < text.length; at++) folded += foldUnit(text[at]!);
   return folded;
 }

@@ -30,13 +30,13 @@ export function highlighter(query: Query): (text: string) => TextRun[] {
   const typed = Array.from(new Set(readingsOf(query).flatMap((reading) => reading.words)));
 
   return (text) => {
-    const units = text.split('').map((unit) => foldUnit(unit.charCodeAt(0)));
+    const units = text.split('').map(foldUnit);
     const folded = units.join('');
     const marks = new Uint8Array(folded.length);
     let from = 0;
     for (const word of wordsOf(text)) {
       const at = folded.indexOf(word.toLowerCase(), from);
-      const term = query.index.terms.get(word);
+      const term = query.index.vocabulary.byText.get(word);
       for (const { word: typedWord, terms } of typed) {
         const cost = term && terms.get(term);
         if (cost === undefined) continue;

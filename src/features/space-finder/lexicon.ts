@@ -15,6 +15,7 @@ export interface Lexicon {
   everyday: Vocabulary<EverydayWord>;
   /** The words that a space may lack, with the cost of lacking each. */
   optional: Map<string, number>;
+  fillerLetters: Set<string>;
   floorWords: Set<string>;
   /** "second" gives "2". */
   floorNumbers: Map<string, string>;
@@ -59,6 +60,7 @@ function readLexicon(t: TFunction): Lexicon {
   return {
     everyday: new Vocabulary(everyday),
     optional,
+    fillerLetters: new Set(lists.fillerLetters.split(' ')),
     floorWords: new Set(wordsOf(lists.floor)),
     floorNumbers: new Map(wordsOf(lists.floorNames).map((name, level) => [name, String(level)])),
     ordinalEndings: new Set(wordsOf(lists.ordinalEndings)),

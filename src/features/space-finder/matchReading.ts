@@ -2,57 +2,11 @@ import { floorsByBuilding } from '@/features/venue-index/lookups';
 import type { VenueMap } from '@/types/venue';
 
 import { COST } from './costs';
+import { FOUND, intersect, type Hits } from './hits';
 import type { Reading } from './readings';
 import { spaceIndexOf, type SpaceList } from './spaceIndex';
 import type { Finds, TypedWord } from './typedWord';
-import { forWholePhrases } from './wholePhrases';
-
-/** A space's score holds the number of conditions that it has met so far, above their cost. */
-const ONE_CONDITION = 2 ** 25;
-/** The score of a space that has met them all, before its cost is added. */
-export const FOUND = 2 ** 30;
-
-export interface Hits {
-  spaces: SpaceList;
-  /** By position in `map.spaces`. */
-  scores: Int32Array;
-}
-
-/** Adds `step` and its cost to each space in `finds` that has met just `met` conditions so far. */
-function advance(
-  scores: Int32Array,
-  finds: Finds,
-  met: number,
-  step: number,
-  advanced: SpaceList | null,
-): void {
-  const lowest = met * ONE_CONDITION;
-  const tooHigh = lowest + ONE_CONDITION;
-  for (let find = 0; find < finds.length; find++) {
-    const { cost, lists } = finds[find]!;
-    for (let list = 0; list < lists.length; list++) {
-      const spaces = lists[list]!;
-      for (let at = 0, end = spaces.length; at < end; at++) {
-        const space = spaces[at]!;
-        const score = scores[space]!;
-        if (score < lowest || score >= tooHigh) continue;
-        scores[space] = score + step + cost;
-        if (advanced) advanced.push(space);
-      }
-    }
-  }
-}
-
-/** The spaces that meet every condition, each at `baseCost` plus its cheapest way to meet each. */
-function intersect(map: VenueMap, conditions: Finds[], baseCost: number): Hits | null {
-  if (conditions.some((finds) => finds.length === 0)) return null;
-  const scores = new Int32Array(map.spaces.length);
-  const spaces: SpaceList = [];
-  const last = conditions.length - 1;
-  for (let met = 0; met < last; met++) advance(scores, conditions[met]!, met, ONE_CONDITION, null);
-  advance(scores, conditions[last]!, last, FOUND + baseCost - last * ONE_CONDITION, spaces);
-  return spaces.length > 0 ? { spaces, scores } : null;
-}
+import { favourWholePhrases } from './wholePhrases';
 
 /** The chip's category and the reading's place, as conditions that cost nothing. */
 function bounds(
@@ -129,15 +83,11 @@ export function matchReading(
   const { scores } = hits;
   optional.forEach((word) => refund(scores, word));
   if (anyWillDo && required.every((word) => word.namesCategory)) return hits;
-  const refunds = new Uint8Array(scores.length);
-  const refundWhole = (space: number, cost: number): void => {
-    const more = COST.notWhole - cost - refunds[space]!;
-    if (more <= 0 || scores[space]! < FOUND) return;
-    refunds[space]! += more;
-    scores[space]! -= more;
-  };
-  forWholePhrases(words, refundWhole);
-  if (optional.length > 0) forWholePhrases(required, refundWhole);
+  // "room" is part of the name in "the room 12", and "at" is part of the code in "room at1".
+  const keepingOne = optional.map((kept) =>
+    words.filter((word) => word === kept || required.includes(word)),
+  );
+  favourWholePhrases(scores, [required, ...keepingOne, ...(optional.length > 1 ? [words] : [])]);
   return hits;
 }
 

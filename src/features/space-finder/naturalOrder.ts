@@ -1,31 +1,16 @@
 import { perVenue } from '@/features/venue-index/perVenue';
 
-import { spaceIndexOf, type Phrase, type SpaceList, type Term } from './spaceIndex';
-import { isNumber } from './words';
+import { spaceIndexOf, type Phrase, type SpaceList } from './spaceIndex';
 
-/** Each group of digits follows its length, so that text order puts 2 before 10. */
-function sortKey({ key, spelling }: Term): string {
-  if (!isNumber(key)) return spelling;
-  return key
-    .split('.')
-    .map((digits) => String.fromCharCode(48 + digits.length) + digits)
-    .join('!');
+function phraseKey({ terms }: Phrase): string {
+  let key = '';
+  for (let at = 0; at < terms.length; at++) key += terms[at]!.sortKey;
+  return key;
 }
 
 /** By name (Room 2 before Room 10), then code, then building and level. */
 export const naturalOrder = perVenue((map): SpaceList => {
   const { names, codes, byFloor } = spaceIndexOf(map);
-  const termKeys = new Map<Term, string>();
-  function phraseKey({ terms }: Phrase): string {
-    let text = '';
-    for (let at = 0; at < terms.length; at++) {
-      let key = termKeys.get(terms[at]!);
-      if (key === undefined) termKeys.set(terms[at]!, (key = `${sortKey(terms[at]!)} `));
-      text += key;
-    }
-    return text;
-  }
-
   const alike = new Map<string, SpaceList>();
   const buildingAt = new Map(map.buildings.map(({ id }, at) => [id, at]));
   const floors = map.floors

@@ -2,10 +2,11 @@ import type { TFunction } from 'i18next';
 
 import type { VenueMap } from '@/types/venue';
 
+import { COST } from './costs';
 import { lexiconOf, type Lexicon } from './lexicon';
 import { spaceIndexOf, type SpaceIndex } from './spaceIndex';
 import { readTypedWord, type TypedWord } from './typedWord';
-import { wordsOf } from './words';
+import { isNumber, wordsOf } from './words';
 
 /** Longer text is cut here. What is left still finds a name that starts with it. */
 export const LONGEST_QUERY = 200;
@@ -22,6 +23,9 @@ export interface Query {
 
 const ENDS_IN_LOOSE_WORD = /\s[^\s\d]+\s*$/;
 
+export const hasNumber = (words: TypedWord[]): boolean =>
+  words.some(({ word }) => isNumber(word.text));
+
 export function readQuery(map: VenueMap, text: string, t: TFunction): Query {
   const index = spaceIndexOf(map);
   const lexicon = lexiconOf(t);
@@ -29,6 +33,11 @@ export function readQuery(map: VenueMap, text: string, t: TFunction): Query {
   const words = wordsOf(kept)
     .slice(0, MOST_WORDS)
     .map((word) => readTypedWord(word, index, lexicon));
+  if (words.length > 1 && !hasNumber(words)) {
+    for (const typed of words.slice(0, -1)) {
+      if (lexicon.fillerLetters.has(typed.word.spelling)) typed.costOfLacking = COST.missingFiller;
+    }
+  }
   const standsApart = words.length > 1 && ENDS_IN_LOOSE_WORD.test(kept);
   return {
     map,

@@ -3,7 +3,7 @@ import { perVenue } from '@/features/venue-index/perVenue';
 import { buildingPhrases } from './buildingPhrases';
 import { COST } from './costs';
 import { floorPhrase, type PlacePhrase } from './floorPhrase';
-import type { Query } from './query';
+import { hasNumber, type Query } from './query';
 import { joined, split } from './respacing';
 import type { TypedWord } from './typedWord';
 import { wordsOf } from './words';
@@ -23,10 +23,19 @@ const without = (words: TypedWord[], { start, end }: PlacePhrase): TypedWord[] =
 export function readingsOf(query: Query, typed = query.words): Reading[] {
   const readings: Reading[] = [];
   type Ids = Set<string> | null;
+  const standsAlone = ({ word: { text }, costOfLacking }: TypedWord): boolean =>
+    text.length > 1 && !costOfLacking && query.index.vocabulary.byText.has(text);
 
   function addSpacings(words: TypedWord[], cost: number, floorIds: Ids, buildingIds: Ids): void {
-    readings.push({ words, cost, floorIds, buildingIds });
     const fewer = joined(query, words);
+    // "w.c." is not the Writing Centre, nor "rest room" the Restaurant.
+    const speltOut = fewer?.[0]?.namesCategory && !words.some(standsAlone);
+    readings.push({
+      words,
+      cost: speltOut ? cost + COST.everydayWord : cost,
+      floorIds,
+      buildingIds,
+    });
     if (fewer) readings.push({ words: fewer, cost: cost + COST.reread, floorIds, buildingIds });
     const more = split(query, words);
     if (more) readings.push({ words: more, cost: cost + COST.runTogether, floorIds, buildingIds });
@@ -50,8 +59,22 @@ const labelWords = perVenue((map) =>
 );
 
 /** The last word is on its way to naming a floor or being a filler, as in "toilet lev". */
-export function endsUnfinished({ map, beingTyped, lexicon }: Query): boolean {
+function endsUnfinished({ map, beingTyped, lexicon }: Query): boolean {
   if (!beingTyped) return false;
   const isMeant = (word: string): boolean => word.startsWith(beingTyped.word.spelling);
   return lexicon.connecting.some(isMeant) || labelWords(map).some(isMeant);
+}
+
+/**
+ * What to try when a query finds nothing: "toilet lev" without its unfinished word, and "coffee shop"
+ * as the service that it names. Numbers and buildings are never given up, nor is an unknown word.
+ */
+export function simplerWords(query: Query): TypedWord[] | null {
+  const { words } = query;
+  if (endsUnfinished(query)) return words.slice(0, -1);
+  const service = words.find((word) => word.namesCategory && word.costOfLacking === undefined);
+  if (!service || hasNumber(words) || buildingPhrases(words).length > 0) return null;
+  const dropped = words.filter((word) => word !== service && word.costOfLacking === undefined);
+  if (dropped.length === 0 || dropped.some((word) => word.finds.length === 0)) return null;
+  return words.filter((word) => !dropped.includes(word));
 }

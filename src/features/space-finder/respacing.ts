@@ -30,7 +30,7 @@ function piecesOf(query: Query, typed: TypedWord, most: number): TypedWord[] {
   const shortest = isUnspaced(text) || (typed.finds.length === 0 && text.length <= 3) ? 1 : 2;
   for (let length = text.length - 1; length >= shortest; length--) {
     const head = text.slice(0, length);
-    if (!index.vocabulary.hasSpelling(head)) continue;
+    if (!index.vocabulary.byText.has(head)) continue;
     const rest = piecesOf(query, readTypedWord(text.slice(length), index, lexicon), most - 1);
     if (rest[rest.length - 1]!.terms.size > 0)
       return [readTypedWord(head, index, lexicon), ...rest];

@@ -2,7 +2,7 @@ import { perVenue } from '@/features/venue-index/perVenue';
 import type { VenueMap } from '@/types/venue';
 
 import { Vocabulary } from './vocabulary';
-import { readWord, wordsOf, type Word } from './words';
+import { mayBeNumeral, readWord, sortKeyOf, wordsOf, type Word } from './words';
 
 /** Positions in `map.spaces`. */
 export type SpaceList = number[];
@@ -15,6 +15,7 @@ export interface Phrase {
 
 /** A distinct word of the location, and what holds it. */
 export interface Term extends Word {
+  sortKey: string;
   spaces: SpaceList;
   /** The phrases that end with it, by their number of words. */
   endings: (Phrase[] | undefined)[];
@@ -23,7 +24,6 @@ export interface Term extends Word {
 }
 
 export interface SpaceIndex {
-  terms: Map<string, Term>;
   vocabulary: Vocabulary<Term>;
   /** By position in `map.spaces`. */
   names: Phrase[];
@@ -49,6 +49,7 @@ function buildIndex(map: VenueMap): SpaceIndex {
         spelling,
         key,
         otherKey,
+        sortKey: sortKeyOf(key, spelling),
         spaces: [],
         endings: [],
         categories: null,
@@ -59,23 +60,45 @@ function buildIndex(map: VenueMap): SpaceIndex {
     return term;
   }
 
-  function addPhrase(text: string, space: number): Phrase {
-    let phrase = phrases.get(text);
-    if (phrase) phrase.spaces.push(space);
-    else {
-      phrase = { terms: wordsOf(text).map(termOf), spaces: [space] };
-      phrases.set(text, phrase);
-      const count = phrase.terms.length;
-      if (count > 0) (phrase.terms[count - 1]!.endings[count] ??= []).push(phrase);
+  /** Names share most of their words, so each piece between spaces is read only once. */
+  function termsOf(text: string): Term[] {
+    if (!text.includes(' ')) return wordsOf(text).map(termOf);
+    const pieces = text.split(' ');
+    const found: Term[] = [];
+    for (let piece = 0; piece < pieces.length; piece++) {
+      const held = phraseOf(pieces[piece]!).terms;
+      for (let at = 0; at < held.length; at++) {
+        if (mayBeNumeral(held[at]!.spelling)) return wordsOf(text).map(termOf);
+        found.push(held[at]!);
+      }
     }
+    return found;
+  }
+
+  function phraseOf(text: string): Phrase {
+    let phrase = phrases.get(text);
+    if (!phrase) {
+      phrase = { terms: termsOf(text), spaces: [] };
+      phrases.set(text, phrase);
+    }
+    return phrase;
+  }
+
+  function addPhrase(text: string, space: number): Phrase {
+    const phrase = phraseOf(text);
     const held = phrase.terms;
-    for (let at = 0; at < held.length; at++) held[at]!.spaces.push(space);
+    const count = held.length;
+    if (phrase.spaces.length === 0 && count > 0)
+      (held[count - 1]!.endings[count] ??= []).push(phrase);
+    phrase.spaces.push(space);
+    for (let at = 0; at < count; at++) held[at]!.spaces.push(space);
     return phrase;
   }
 
   const names: Phrase[] = [];
   const codes: (Phrase | null)[] = [];
   const accessible: SpaceList = [];
+  const entrances: SpaceList = [];
   const byCategory = new Map<string, SpaceList>(map.categories.map(({ id }) => [id, []]));
   const byFloor = new Map<string, SpaceList>(map.floors.map(({ id }) => [id, []]));
   map.spaces.forEach((space, at) => {
@@ -89,9 +112,10 @@ function buildIndex(map: VenueMap): SpaceIndex {
     if (space.categoryId !== null) byCategory.get(space.categoryId)?.push(at);
     byFloor.get(space.floorId)!.push(at);
     if (space.accessible) accessible.push(at);
+    if (space.isEntrance) entrances.push(at);
   });
 
-  const byCategoryKey = new Map<string, SpaceList>();
+  const byCategoryKey = new Map([['entrances', entrances]]);
   for (const { id, key, label } of map.categories) {
     const spaces = byCategory.get(id)!;
     if (spaces.length === 0) continue;
@@ -103,7 +127,6 @@ function buildIndex(map: VenueMap): SpaceIndex {
   }
 
   return {
-    terms,
     vocabulary: new Vocabulary(terms),
     names,
     codes,

@@ -1,8 +1,8 @@
 import { COST } from './costs';
-import type { Lexicon } from './lexicon';
+import type { EverydayWord, Lexicon } from './lexicon';
 import type { SpaceIndex, SpaceList, Term } from './spaceIndex';
 import type { Matches } from './vocabulary';
-import { readWord, type Word } from './words';
+import { isNumber, isUnspaced, readWord, type Word } from './words';
 
 /** The spaces that meet a condition, cheapest first. A space may come more than once. */
 export type Finds = { cost: number; lists: SpaceList[] }[];
@@ -19,17 +19,24 @@ export interface TypedWord {
   namesCategory: boolean;
 }
 
+/** A complete everyday word is not also the start of another: "men" is not "mensa". */
+function everydayMeanings(word: Word, { everyday }: Lexicon): Matches<EverydayWord> {
+  const exact = everyday.exact(word);
+  return exact.size > 0 || isNumber(word.text) ? exact : everyday.direct(word);
+}
+
 export function readTypedWord(text: string, index: SpaceIndex, lexicon: Lexicon): TypedWord {
   const word = readWord(text);
   const terms = index.vocabulary.direct(word);
   const isLocal = terms.size > 0;
   const costOfLacking = lexicon.optional.get(text);
   // The letter of "k214" must not stand for every category with a word that starts so.
-  const isLetter = text.length === 1 && text < '\u2e80';
-  const everyday = isLetter ? null : lexicon.everyday.direct(word);
-  const unknown = !isLocal && !everyday?.size && costOfLacking === undefined;
+  const isLetter = text.length === 1 && !isNumber(text) && !isUnspaced(text);
+  const everyday = isLetter ? null : everydayMeanings(word, lexicon);
+  const unknown =
+    !isLocal && lexicon.everyday.exact(word).size === 0 && costOfLacking === undefined;
   index.vocabulary.addLoose(terms, word, unknown);
-  if (everyday && unknown) lexicon.everyday.addLoose(everyday, word, true);
+  if (everyday?.size === 0 && unknown) lexicon.everyday.addLoose(everyday, word, true);
 
   const finds: Finds = [];
   let namesCategory = false;
@@ -41,17 +48,13 @@ export function readTypedWord(text: string, index: SpaceIndex, lexicon: Lexicon)
     else finds.splice(at, 0, { cost, lists: [spaces] });
   }
   function addCategory(spaces: SpaceList | undefined, cost: number): void {
-    if (!spaces) return;
+    if (!spaces?.length) return;
     namesCategory = true;
     if (!finds.some((find) => find.cost <= cost && find.lists.includes(spaces))) add(spaces, cost);
   }
 
   everyday?.forEach((cost, { synonyms, categories, meansAccessible }) => {
-    synonyms.forEach(({ key }) =>
-      index.vocabulary.withKey(key)?.forEach((term) => {
-        terms.set(term, Math.min(cost + COST.synonym, terms.get(term) ?? Infinity));
-      }),
-    );
+    synonyms.forEach((synonym) => index.vocabulary.addSame(terms, synonym, cost + COST.synonym));
     categories.forEach((named) =>
       addCategory(index.byCategoryKey.get(named.key), cost + named.cost),
     );

@@ -25,50 +25,61 @@ function isPartOf(typed: string, spelling: string): boolean {
 
 /** A set of distinct words, and the ways to find one from what was typed. */
 export class Vocabulary<T extends Word> {
-  private readonly spellings: string[];
-  private readonly bySpelling = new Map<string, T[]>();
+  /** Both in the order of the spellings. */
+  private readonly spellings: string[] = [];
+  private readonly sorted: T[];
+  /** Under each key but their own text. */
   private readonly byKey = new Map<string, T[]>();
   /** "3.214" is filed under "214". */
   private readonly byDigitGroup = new Map<string, T[]>();
   /** Numbers and numerals are left out of these two, so they are never corrected. */
   private readonly lettered: T[] = [];
   private readonly letters: number[] = [];
+  readonly byText: Map<string, T>;
 
-  constructor(terms: Map<string, T>) {
-    terms.forEach((term) => {
-      const { spelling, key, otherKey } = term;
-      file(this.bySpelling, spelling, term);
-      file(this.byKey, key, term);
+  constructor(byText: Map<string, T>) {
+    this.byText = byText;
+    const { spellings, byKey, lettered, letters } = this;
+    byText.forEach((term) => {
+      const { text, spelling, key, otherKey } = term;
+      // Plain strings sort in native code, so each carries the text that leads back to its word.
+      spellings.push(spelling === text ? text : `${spelling} ${text}`);
+      if (key !== text) file(byKey, key, term);
       if (otherKey !== null) {
-        file(this.byKey, otherKey, term);
+        if (otherKey !== text) file(byKey, otherKey, term);
         for (const group of key.split('.').slice(1)) file(this.byDigitGroup, group, term);
       } else if (!isNumber(key)) {
-        this.lettered.push(term);
-        this.letters.push(letterBits(spelling));
+        lettered.push(term);
+        letters.push(letterBits(spelling));
       }
     });
-    this.spellings = Array.from(this.bySpelling.keys()).sort();
+    this.sorted = spellings
+      .sort()
+      .map((entry) => byText.get(entry) ?? byText.get(entry.split(' ')[1]!)!);
   }
 
-  hasSpelling(spelling: string): boolean {
-    return this.bySpelling.has(spelling);
+  /** Adds the words that are the same as `word`, or lowers their cost. */
+  addSame(matches: Matches<T>, { key, otherKey }: Word, cost: number): void {
+    this.addWithKey(matches, key, cost);
+    if (otherKey !== null) this.addWithKey(matches, otherKey, cost);
   }
 
-  withKey(key: string): T[] | undefined {
-    return this.byKey.get(key);
+  exact(word: Word): Matches<T> {
+    const matches: Matches<T> = new Map();
+    this.addSame(matches, word, COST.exact);
+    return matches;
   }
 
   /** The words that are the typed one, or start with it. */
-  direct({ spelling, key, otherKey }: Word): Matches<T> {
-    const matches: Matches<T> = new Map();
-    offer(matches, this.byKey.get(key), COST.exact);
-    if (otherKey !== null) offer(matches, this.byKey.get(otherKey), COST.exact);
+  direct(word: Word): Matches<T> {
+    const { spelling, key, otherKey } = word;
+    const matches = this.exact(word);
     this.addStartingWith(matches, spelling, COST.prefix);
     if (isNumber(spelling) && otherKey === null) {
       if (this.spellings[0]?.[0] === '0') {
         this.addStartingWith(matches, `0${spelling}`, COST.unpaddedPrefix);
       }
-      offer(matches, this.byDigitGroup.get(key), COST.part);
+      this.byDigitGroup.get(key)?.forEach((term) => offer(matches, term, COST.part));
     }
     return matches;
   }
@@ -100,20 +111,23 @@ export class Vocabulary<T extends Word> {
     }
   }
 
+  private addWithKey(matches: Matches<T>, key: string, cost: number): void {
+    const term = this.byText.get(key);
+    if (term) offer(matches, term, cost);
+    this.byKey.get(key)?.forEach((other) => offer(matches, other, cost));
+  }
+
   private addStartingWith(matches: Matches<T>, start: string, cost: number): void {
-    const { spellings, bySpelling } = this;
+    const { spellings, sorted } = this;
+    const beyond = start + '\uffff';
     let at = firstWhere(spellings, (spelling) => spelling >= start);
-    for (; at < spellings.length && spellings[at]!.startsWith(start); at++) {
-      offer(matches, bySpelling.get(spellings[at]!), cost);
-    }
+    for (; at < spellings.length && spellings[at]! < beyond; at++)
+      offer(matches, sorted[at]!, cost);
   }
 }
 
-function offer<T>(matches: Matches<T>, terms: T[] | undefined, cost: number): void {
-  if (!terms) return;
-  for (let at = 0; at < terms.length; at++) {
-    if (!matches.has(terms[at]!)) matches.set(terms[at]!, cost);
-  }
+function offer<T>(matches: Matches<T>, term: T, cost: number): void {
+  if (cost < (matches.get(term) ?? Infinity)) matches.set(term, cost);
 }
 
 function slipCost(word: Word, term: Word, mostSlips: number, halfTyped: boolean): number | null {
@@ -124,7 +138,11 @@ function slipCost(word: Word, term: Word, mostSlips: number, halfTyped: boolean)
     if (isWithinSlips(typed, term.spelling, slips, false)) return slips * COST.slip;
     if (slips > slipsForgiven(word.key.length)) continue;
     if (plural && isWithinSlips(word.key, term.key, slips, false)) return slips * COST.slip;
-    if (halfTyped && isWithinSlips(typed, term.spelling, slips, true)) {
+    if (
+      halfTyped &&
+      typed[0] === term.spelling[0] &&
+      isWithinSlips(typed, term.spelling, slips, true)
+    ) {
       return slips * COST.slip + COST.prefix;
     }
   }

@@ -1,4 +1,5 @@
 import { COST } from './costs';
+import { FOUND } from './hits';
 import type { Term } from './spaceIndex';
 import type { TypedWord } from './typedWord';
 
@@ -12,25 +13,37 @@ function difference(term: Term, inPlace: TypedWord, words: TypedWord[]): number 
   return COST.notWhole;
 }
 
-/** Visits the spaces with a name, code or alias that the words account for in full. */
-export function forWholePhrases(
-  words: TypedWord[],
-  visit: (space: number, cost: number) => void,
-): void {
-  const count = words.length;
-  function visitEndings(_: number, { endings }: Term): void {
-    const phrases = count < endings.length ? endings[count] : undefined;
-    if (!phrases) return;
-    for (let phrase = 0; phrase < phrases.length; phrase++) {
-      const { terms, spaces } = phrases[phrase]!;
-      let worst = 0;
-      for (let at = 0; at < count && worst < COST.notWhole; at++) {
-        const cost = difference(terms[at]!, words[at]!, words);
-        if (cost > worst) worst = cost;
-      }
-      if (worst === COST.notWhole) continue;
-      for (let at = 0; at < spaces.length; at++) visit(spaces[at]!, worst);
-    }
+function greatestDifference(terms: Term[], words: TypedWord[]): number {
+  let greatest = 0;
+  for (let at = 0; at < terms.length && greatest < COST.notWhole; at++) {
+    const cost = difference(terms[at]!, words[at]!, words);
+    if (cost > greatest) greatest = cost;
   }
-  words.forEach((word) => word.terms.forEach(visitEndings));
+  return greatest;
+}
+
+/** Lowers the cost of each hit with a name, code or alias that one wording accounts for in full. */
+export function favourWholePhrases(scores: Int32Array, wordings: TypedWord[][]): void {
+  const refunded = new Uint8Array(scores.length);
+  wordings.forEach((words) => {
+    function favourEndings(_: number, { endings }: Term): void {
+      const phrases = words.length < endings.length ? endings[words.length] : undefined;
+      if (!phrases) return;
+      for (let phrase = 0, count = phrases.length; phrase < count; phrase++) {
+        const { terms, spaces } = phrases[phrase]!;
+        let refund: number | undefined;
+        for (let at = 0, end = spaces.length; at < end && refund !== 0; at++) {
+          const space = spaces[at]!;
+          const score = scores[space]!;
+          if (score < FOUND) continue;
+          refund ??= COST.notWhole - greatestDifference(terms, words);
+          const more = refund - refunded[space]!;
+          if (more <= 0) continue;
+          refunded[space] = refund;
+          scores[space] = score - more;
+        }
+      }
+    }
+    words.forEach((word) => word.terms.forEach(favourEndings));
+  });
 }

@@ -39,6 +39,10 @@ export function isUnspaced(word: string): boolean {
   return word >= '\u0e00' && STARTS_UNSPACED.test(word);
 }
 
+export function mayBeNumeral(word: string): boolean {
+  return word === 'i' || word === 'v' || word === 'x';
+}
+
 /**
  * The folded words of a text. A lone I, V or X comes back in capitals where it may be a numeral:
  * in "Annex I", but not in "X-ray" or "Room V-12".
@@ -49,7 +53,7 @@ export function wordsOf(text: string): string[] {
     const word = words[at]!;
     if (word.length > 2) continue;
     if (word === ' -') words[at] = MINUS;
-    else if ((word === 'i' || word === 'v' || word === 'x') && at > 0) {
+    else if (at > 0 && mayBeNumeral(word)) {
       if (!isNumber(words[at - 1]!) && !isNumber(words[at + 1] ?? ''))
         words[at] = word.toUpperCase();
     }
@@ -102,4 +106,12 @@ export function readWord(text: string): Word {
   const foreignCode = text.length <= LONGEST_CODE_LETTERS && NOT_LATIN.test(text);
   const key = foreignCode ? inLatinLetters(text) : singular(text);
   return { text, spelling: text, key, otherKey: null };
+}
+
+const afterLength = (digits: string): string => String.fromCharCode(48 + digits.length) + digits;
+
+/** Each group of digits follows its length, so that text order puts 2 before 10. */
+export function sortKeyOf(key: string, spelling: string): string {
+  if (!isNumber(key)) return spelling + ' ';
+  return (key.includes('.') ? key.replace(DIGITS, afterLength) : afterLength(key)) + ' ';
 }

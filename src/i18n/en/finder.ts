@@ -55,6 +55,8 @@ export const finder = {
       common_areas: 'common lounge seating sit wait waiting relax study social',
       practical_services: 'services amenities facilities',
       security: 'security guard police safety emergency first aid medical lost found property',
+      /** The spaces marked as entrances. */
+      entrances: 'entrance entry exit way out',
     },
     /** Each word of a group finds a name that holds another. */
     synonyms: [
@@ -63,10 +65,14 @@ export const finder = {
       'men man male gents gentlemen boys',
       'coffee cafe espresso cafeteria',
       'canteen cafeteria refectory mensa restaurant dining',
-      'information reception helpdesk enquiries',
+      'information info reception helpdesk enquiries',
       'lift elevator',
       'stairs staircase stairway stairwell',
       'entrance entry exit',
+      'found property',
+      'water fountain',
+      'computer computing pc',
+      'hall auditorium theatre theater',
       'lobby foyer atrium',
       'shop store kiosk',
       'gift souvenir',
@@ -80,15 +86,28 @@ export const finder = {
       'doctor nurse medical clinic health infirmary aid',
       'pharmacy chemist',
       'prayer chapel faith',
-      'baby nappy diaper',
+      'baby nappy diaper changing',
       'bike bicycle cycle',
       'post mail parcel',
       'centre center',
+      '1 one',
+      '2 two',
+      '3 three',
+      '4 four',
+      '5 five',
+      '6 six',
+      '7 seven',
+      '8 eight',
+      '9 nine',
+      '10 ten',
     ],
     /** These put the spaces that are marked accessible first. */
     accessible: 'accessible disabled wheelchair handicap handicapped step-free',
     /** A space may lack these. */
-    filler: 'room rm no nr number the and of in on at to for me near nearest closest where is are',
+    filler:
+      'room rm no nr number the and of in on at to for me near nearest closest where is are an how do can get go find need want please',
+    /** Fillers in a sentence, but not in "A-214" or "Annex I". */
+    fillerLetters: 'a i',
     floor: 'level floor storey lvl fl l f',
     /** From the ground floor up. */
     floorNames: 'ground first second third fourth fifth sixth seventh eighth ninth tenth',
