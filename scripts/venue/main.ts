@@ -1,4 +1,4 @@
-import { print, printError } from './terminal';
+import { fail, print } from './terminal';
 
 interface Command {
   usage: string;
@@ -55,7 +55,4 @@ async function main([name, ...args]: string[]): Promise<void> {
   });
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  error.message.split('\n').forEach(printError);
-  process.exitCode = 1;
-});
+main(process.argv.slice(2)).catch(fail);

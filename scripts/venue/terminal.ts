@@ -9,3 +9,9 @@ const printable = (line: string): string =>
 export const print = (line: string): void => console.log(printable(line));
 
 export const printError = (line: string): void => console.error(printable(line));
+
+/** Ends a command with the error's message, which may have several lines, and no stack. */
+export function fail({ message }: Error): void {
+  message.split('\n').forEach(printError);
+  process.exitCode = 1;
+}
