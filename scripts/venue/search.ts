@@ -10,6 +10,7 @@ import { translator } from '@/i18n/translator';
 import type { VenueMap } from '@/types/venue';
 
 import { readVenueFile } from './readFile';
+import { print } from './terminal';
 
 const { t } = translator;
 
@@ -55,12 +56,12 @@ export async function run(args: string[]): Promise<void> {
     const request = { ...visitor, query };
     const results = findSpaces(map, request, t).map(resultMaker(map, request, t));
     if (values.json) {
-      console.log(JSON.stringify(results.map((result) => asJson(map, result))));
+      print(JSON.stringify(results.map((result) => asJson(map, result))));
     } else {
       const count = results.length;
       const outcome = count > 0 ? t('finder.count', { count }) : t('finder.noMatch.title');
-      const rows = results.map(({ space, inWords }) => `  ${space.id}  ${inWords}`);
-      console.log([`${query}: ${outcome}`].concat(rows).join('\n'));
+      print(`${query}: ${outcome}`);
+      for (const { space, inWords } of results) print(`  ${space.id}  ${inWords}`);
     }
   }
 }

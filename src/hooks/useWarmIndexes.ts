@@ -1,26 +1,30 @@
-import { useEffect } from 'react';
+import type { TFunction } from 'i18next';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { prepareLandmarks } from '@/features/landmarks/references';
-import { prepareSearch } from '@/features/space-finder/findSpaces';
-import { spaceIndexOf } from '@/features/space-finder/spaceIndex';
+import { landmarkSteps } from '@/features/landmarks/references';
+import { searchSteps } from '@/features/space-finder/findSpaces';
+import type { Steps } from '@/features/venue-index/inSteps';
 import { prepareRouting } from '@/features/wayfinding/prepareRouting';
+import type { VenueMap } from '@/types/venue';
 
+import { useIdleWork } from './useIdleWork';
 import { useVenueMap } from './useVenueMap';
 
 const AFTER_FIRST_MAP_MS = 400;
-const BETWEEN_JOBS_MS = 50;
 
-/** Builds the search and routing indexes once the map is drawn, with time for touches in between. */
+function* indexSteps(map: VenueMap, t: TFunction): Steps {
+  yield* searchSteps(map, t);
+  yield* landmarkSteps(map);
+  prepareRouting(map);
+}
+
+/** Builds the search and routing indexes once the map is drawn. */
 export function useWarmIndexes(): void {
   const { t } = useTranslation();
   const map = useVenueMap();
-  useEffect(() => {
-    const jobs = [spaceIndexOf, () => prepareSearch(map, t), prepareLandmarks, prepareRouting];
-    let timer = setTimeout(function runNext() {
-      jobs.shift()?.(map);
-      if (jobs.length > 0) timer = setTimeout(runNext, BETWEEN_JOBS_MS);
-    }, AFTER_FIRST_MAP_MS);
-    return () => clearTimeout(timer);
-  }, [map, t]);
+  useIdleWork(
+    useCallback(() => indexSteps(map, t), [map, t]),
+    AFTER_FIRST_MAP_MS,
+  );
 }

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { prepareSearch } from '@/features/space-finder/findSpaces';
+import { searchSteps } from '@/features/space-finder/findSpaces';
 
+import { useIdleWork } from './useIdleWork';
 import { useVenueMap } from './useVenueMap';
 import { useVisitor } from './useVisitor';
 
@@ -13,8 +14,8 @@ export function useWarmSearch(): void {
   const { t } = useTranslation();
   const map = useVenueMap();
   const visitor = useVisitor();
-  useEffect(() => {
-    const timer = setTimeout(() => prepareSearch(map, t, visitor), AFTER_DRAWING_MS);
-    return () => clearTimeout(timer);
-  }, [map, t, visitor]);
+  useIdleWork(
+    useCallback(() => searchSteps(map, t, visitor), [map, t, visitor]),
+    AFTER_DRAWING_MS,
+  );
 }

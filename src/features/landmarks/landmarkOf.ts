@@ -48,7 +48,7 @@ const landmarks = perVenue(() => new Map<Space, Landmark | null>());
 const twinsByFloor = perVenue(() => new Map<string, Map<string, Space[]>>());
 
 /** The spaces on this floor, itself included, whose rows differ by their landmark alone. */
-function twinsOf(map: VenueMap, space: Space): Space[] {
+export function twinsOf(map: VenueMap, space: Space): Space[] {
   const rowOf = ({ name, code, categoryId }: Space): string => `${name}\n${code}\n${categoryId}`;
   const floors = twinsByFloor(map);
   if (!floors.has(space.floorId)) {

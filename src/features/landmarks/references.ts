@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { metresBetween } from '@/features/geometry/plane';
+import type { Steps } from '@/features/venue-index/inSteps';
 import { groupBy, spacesByFloor } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
 import type { EdgeKind, GraphNode, Point, Space, VenueMap } from '@/types/venue';
@@ -60,6 +61,10 @@ export function floorMiddle(map: VenueMap, space: Space, t: TFunction): Referenc
   return { name: t('finder.landmark.middle'), point: floorMiddles(map).get(space.floorId)! };
 }
 
-export function prepareLandmarks(map: VenueMap): void {
-  for (const build of [spacesByFloor, landmarksByFloor, STOPS.lift, STOPS.stairs]) build(map);
+/** Builds all that the first row would otherwise wait for. */
+export function* landmarkSteps(map: VenueMap): Steps {
+  for (const build of [spacesByFloor, landmarksByFloor, STOPS.lift, STOPS.stairs]) {
+    build(map);
+    yield;
+  }
 }

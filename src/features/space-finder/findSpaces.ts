@@ -1,13 +1,16 @@
 import type { TFunction } from 'i18next';
 
+import { finish, type Steps } from '@/features/venue-index/inSteps';
 import type { Space, VenueMap } from '@/types/venue';
 
 import { merge, type Hits } from './hits';
 import { lexiconOf } from './lexicon';
 import { matchCategory, matchPlace, matchReading } from './matchReading';
+import { naturalOrder } from './naturalOrder';
 import { readQuery, type Query } from './query';
 import { ranked } from './ranked';
-import { readingsOf, simplerWords } from './readings';
+import { readingsOf } from './readings';
+import { simplerQueries } from './simplerQueries';
 import { tieOrder, type Visitor } from './visitor';
 
 export interface SearchRequest extends Visitor {
@@ -32,8 +35,7 @@ export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction):
   let hits: Hits | null = null;
   if (query?.words.length) {
     hits = match(query, request);
-    const simpler = hits ? null : simplerWords(query);
-    if (simpler) hits = match(query, request, simpler);
+    if (!hits) for (const words of simplerQueries(query)) hits ??= match(query, request, words);
   } else if (typeof request.categoryId === 'string') {
     hits = matchCategory(map, request.categoryId);
   }
@@ -41,7 +43,11 @@ export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction):
 }
 
 /** Builds all that `findSpaces` would otherwise build on the first keystroke. */
-export function prepareSearch(map: VenueMap, t: TFunction, visitor: Visitor = {}): void {
+export function* searchSteps(map: VenueMap, t: TFunction, visitor: Visitor = {}): Steps {
   lexiconOf(t);
+  yield* naturalOrder.steps(map);
   tieOrder(map, visitor);
 }
+
+export const prepareSearch = (map: VenueMap, t: TFunction, visitor?: Visitor): void =>
+  finish(searchSteps(map, t, visitor));

@@ -41,10 +41,12 @@ function readFloorNames(map: VenueMap, lexicon: Lexicon): Map<string | undefined
     floors.forEach((floor) => name.ids.add(floor.id));
     names.set(keys.join(' '), name);
   });
-  if (!names.has('0')) {
-    const ids = new Set(map.floors.filter((floor) => floor.level === 0).map((floor) => floor.id));
-    names.set('0', { keys: ['0'], needsFloorWord: true, ids });
+  function nameByLevel(key: string, fits: (level: number) => boolean): void {
+    const ids = new Set(map.floors.filter(({ level }) => fits(level)).map(({ id }) => id));
+    if (!names.has(key)) names.set(key, { keys: [key], needsFloorWord: true, ids });
   }
+  nameByLevel('0', (level) => level === 0);
+  nameByLevel(lexicon.basement, (level) => level < 0);
   return groupBy(Array.from(names.values()), (name) => name.keys[0]);
 }
 
@@ -54,9 +56,17 @@ function isFloorWord(typed: TypedWord | undefined, lexicon: Lexicon): boolean {
   if (!typed) return false;
   const { text } = typed.word;
   if (lexicon.floorWords.has(text)) return true;
-  if (text.length < 3 || isNumber(text)) return false;
+  // "store" is not a half-typed "storey".
+  if (text.length < 3 || isNumber(text) || lexicon.everyday.exact(typed.word).size > 0)
+    return false;
   const slips = typed.isLocal ? 0 : slipsForgiven(text.length);
   return Array.from(lexicon.floorWords).some((word) => isWithinSlips(text, word, slips, true));
+}
+
+/** "toilet 2" needs no word for "floor". */
+function followsService(typed: TypedWord[], at: number): boolean {
+  const before = typed[at - 1];
+  return Boolean(before?.namesCategory && !before.costOfLacking) && typed[at]!.word.text[0] !== '0';
 }
 
 /** The longest run of words that names a floor: "level 2", "2nd floor", "b1", "ground". */
@@ -77,11 +87,14 @@ export function floorPhrase(
       if (end > typed.length) return;
       if (!keys.every((key, offset) => key === keyOf(typed[at + offset]!.word, lexicon))) return;
       if (lexicon.ordinalEndings.has(typed[end]?.word.text ?? '')) end++;
-      if (isFloorWord(typed[start - 1], lexicon)) start--;
-      else if (isFloorWord(typed[end], lexicon)) end++;
+      const led = isFloorWord(typed[start - 1], lexicon);
+      if (led) start--;
+      // "level 2f" says it twice, but the "f" of "level 2 f12" starts a code.
+      if (isFloorWord(typed[end], lexicon) && (!led || end === typed.length - 1)) end++;
       const isGround = keys[0] === '0' && !isNumber(word.text);
       const unclear = (isNumber(keys[0]!) && !isGround) || word.text === MINUS;
-      if (needsFloorWord && unclear && end - start === keys.length) return;
+      if (needsFloorWord && unclear && end - start === keys.length && !followsService(typed, at))
+        return;
       if (!best || end - start >= best.end - best.start) best = { start, end, ids };
     }),
   );

@@ -16,11 +16,13 @@ export interface Lexicon {
   /** The words that a space may lack, with the cost of lacking each. */
   optional: Map<string, number>;
   fillerLetters: Set<string>;
+  vague: Set<string>;
   floorWords: Set<string>;
+  basement: string;
   /** "second" gives "2". */
   floorNumbers: Map<string, string>;
   ordinalEndings: Set<string>;
-  /** Fillers and the words for floors. */
+  /** Fillers, vague words and the words for floors. */
   connecting: string[];
 }
 
@@ -61,10 +63,14 @@ function readLexicon(t: TFunction): Lexicon {
     everyday: new Vocabulary(everyday),
     optional,
     fillerLetters: new Set(lists.fillerLetters.split(' ')),
+    vague: new Set(wordsOf(lists.vague)),
     floorWords: new Set(wordsOf(lists.floor)),
+    basement: lists.basement,
     floorNumbers: new Map(wordsOf(lists.floorNames).map((name, level) => [name, String(level)])),
     ordinalEndings: new Set(wordsOf(lists.ordinalEndings)),
-    connecting: [lists.floor, lists.floorNames, lists.filler].flatMap(wordsOf),
+    connecting: [lists.floor, lists.floorNames, lists.basement, lists.filler, lists.vague].flatMap(
+      wordsOf,
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { perVenue } from '@/features/venue-index/perVenue';
+import { eachInSteps, perVenueInSteps, type Steps } from '@/features/venue-index/inSteps';
 
 import { spaceIndexOf, type Phrase, type SpaceList } from './spaceIndex';
 
@@ -9,8 +9,8 @@ function phraseKey({ terms }: Phrase): string {
 }
 
 /** By name (Room 2 before Room 10), then code, then building and level. */
-export const naturalOrder = perVenue((map): SpaceList => {
-  const { names, codes, byFloor } = spaceIndexOf(map);
+export const naturalOrder = perVenueInSteps(function* (map): Steps<SpaceList> {
+  const { names, codes, byFloor } = yield* spaceIndexOf.steps(map);
   const alike = new Map<string, SpaceList>();
   const buildingAt = new Map(map.buildings.map(({ id }, at) => [id, at]));
   const floors = map.floors
@@ -19,7 +19,7 @@ export const naturalOrder = perVenue((map): SpaceList => {
       (a, b) => buildingAt.get(a.buildingId)! - buildingAt.get(b.buildingId)! || a.level - b.level,
     );
   for (const floor of floors) {
-    byFloor.get(floor.id)!.forEach((space) => {
+    yield* eachInSteps(byFloor.get(floor.id)!, (space) => {
       const code = codes[space];
       const name = phraseKey(names[space]!);
       const key = code ? name + '\n' + phraseKey(code) : name;
@@ -31,8 +31,6 @@ export const naturalOrder = perVenue((map): SpaceList => {
   // A sort with no comparator stays in native code, which matters without a JIT.
   const order: SpaceList = [];
   const add = (space: number): number => order.push(space);
-  Array.from(alike.keys())
-    .sort()
-    .forEach((key) => alike.get(key)!.forEach(add));
+  yield* eachInSteps(Array.from(alike.keys()).sort(), (key) => alike.get(key)!.forEach(add));
   return order;
 });

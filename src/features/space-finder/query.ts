@@ -32,7 +32,7 @@ export function readQuery(map: VenueMap, text: string, t: TFunction): Query {
   const kept = text.slice(0, LONGEST_QUERY);
   const words = wordsOf(kept)
     .slice(0, MOST_WORDS)
-    .map((word) => readTypedWord(word, index, lexicon));
+    .map((word, at, all) => readTypedWord(word, index, lexicon, at === all.length - 1));
   if (words.length > 1 && !hasNumber(words)) {
     for (const typed of words.slice(0, -1)) {
       if (lexicon.fillerLetters.has(typed.word.spelling)) typed.costOfLacking = COST.missingFiller;

@@ -2,6 +2,10 @@ import { MOST_WORDS, type Query } from './query';
 import { readTypedWord, type TypedWord } from './typedWord';
 import { isNumber, isUnspaced, readWord } from './words';
 
+/** A word of the location in full, and neither a lone letter nor a filler. */
+export const isWholeWord = ({ index }: Query, { word, costOfLacking }: TypedWord): boolean =>
+  word.text.length > 1 && !costOfLacking && index.vocabulary.byText.has(word.text);
+
 function asOneWord({ index, lexicon }: Query, first: string, second: string): string | null {
   if (isNumber(first) !== isNumber(second)) return null;
   if (isNumber(first)) return `${first}.${second}`;
@@ -28,11 +32,14 @@ function piecesOf(query: Query, typed: TypedWord, most: number): TypedWord[] {
   if (most === 1 || typed.isLocal || typed.costOfLacking || isNumber(key)) return [typed];
   // Single letters are words of most locations, from their codes, so they seldom mark a gap.
   const shortest = isUnspaced(text) || (typed.finds.length === 0 && text.length <= 3) ? 1 : 2;
+  // "helpdesk" is also "help desk", but "info" is not on its way to "in fossil".
+  const isEveryday = lexicon.everyday.direct(typed.word).size > 0;
   for (let length = text.length - 1; length >= shortest; length--) {
     const head = text.slice(0, length);
     if (!index.vocabulary.byText.has(head)) continue;
     const rest = piecesOf(query, readTypedWord(text.slice(length), index, lexicon), most - 1);
-    if (rest[rest.length - 1]!.terms.size > 0)
+    const last = rest[rest.length - 1]!;
+    if (isEveryday ? isWholeWord(query, last) : last.terms.size > 0)
       return [readTypedWord(head, index, lexicon), ...rest];
   }
   return [typed];

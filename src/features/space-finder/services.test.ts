@@ -118,6 +118,11 @@ describe('a floor or building in the query', () => {
     [['toilet level 2 main', 'main building toilet floor 2'], ['m2']],
     [['toilet level 1'], ['m1']],
     [['toilet level -1'], ['m-1']],
+    [['basement toilet'], ['m-1', 's-1']],
+    [
+      ['toilet level 2f', 'toilet 2'],
+      ['m2', 's1'],
+    ],
     [['toilet b1', 'b1'], ['s-1']],
     [['ground floor toilet', 'toilet ground'], ['m0']],
     [['toilet building 2'], ['t3']],
@@ -126,13 +131,15 @@ describe('a floor or building in the query', () => {
     for (const query of queries) expect([query, idsFound(map, query)]).toEqual([query, ids]);
   });
 
-  test.each(['toilet level 2', 'toilet on the second floor', 'toilet science building'])(
-    'the list never empties while "%s" is typed',
-    (query) => {
-      for (let length = 2; length <= query.length; length++) {
-        const typed = query.slice(0, length);
-        expect([typed, idsFound(map, typed)]).not.toEqual([typed, []]);
-      }
-    },
-  );
+  test.each([
+    'toilet level 2',
+    'toilet 2nd floor',
+    'toilet on the second floor',
+    'toilet science building',
+  ])('the list never empties while "%s" is typed', (query) => {
+    for (let length = 2; length <= query.length; length++) {
+      const typed = query.slice(0, length);
+      expect([typed, idsFound(map, typed)]).not.toEqual([typed, []]);
+    }
+  });
 });

@@ -1,4 +1,4 @@
-import { perVenue } from '@/features/venue-index/perVenue';
+import { eachInSteps, perVenueInSteps, type Steps } from '@/features/venue-index/inSteps';
 import type { VenueMap } from '@/types/venue';
 
 import { Vocabulary } from './vocabulary';
@@ -36,7 +36,7 @@ export interface SpaceIndex {
 
 const GAP_BETWEEN_DIGITS = /(\d)[-.\s]+(?=\d)/g;
 
-function buildIndex(map: VenueMap): SpaceIndex {
+function* buildIndex(map: VenueMap): Steps<SpaceIndex> {
   const terms = new Map<string, Term>();
   const phrases = new Map<string, Phrase>();
 
@@ -101,7 +101,7 @@ function buildIndex(map: VenueMap): SpaceIndex {
   const entrances: SpaceList = [];
   const byCategory = new Map<string, SpaceList>(map.categories.map(({ id }) => [id, []]));
   const byFloor = new Map<string, SpaceList>(map.floors.map(({ id }) => [id, []]));
-  map.spaces.forEach((space, at) => {
+  yield* eachInSteps(map.spaces, (space, at) => {
     const { aliases } = space;
     const code = space.code?.includes(' ')
       ? space.code.replace(GAP_BETWEEN_DIGITS, '$1.')
@@ -137,4 +137,4 @@ function buildIndex(map: VenueMap): SpaceIndex {
   };
 }
 
-export const spaceIndexOf = perVenue(buildIndex);
+export const spaceIndexOf = perVenueInSteps(buildIndex);

@@ -37,6 +37,14 @@ describe('a result row', () => {
     expect(rowsFound(map, 'advice')[0].alias).toBeNull();
   });
 
+  test('an alias that tells twins apart is always shown', () => {
+    const map = venueOf([
+      { name: 'Restrooms', aliases: ['WC', 'Women'] },
+      { name: 'Restrooms', aliases: ['WC', 'Men'] },
+    ]);
+    expect(rowsFound(map, 'restrooms').map((row) => marked(row.alias))).toEqual(['Women', 'Men']);
+  });
+
   test('the same room in two buildings gives two rows, each naming its building', () => {
     const floors = ['a', 'b'].map((id) => ({ id, buildingId: id, level: 1 }));
     const map = venueOf(

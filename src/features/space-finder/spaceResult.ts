@@ -5,6 +5,7 @@ import {
   describeSpace,
   type SpaceDescription,
 } from '@/features/landmarks/describeSpace';
+import { twinsOf } from '@/features/landmarks/landmarkOf';
 import type { Reach } from '@/features/wayfinding/reach';
 import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
 import type { Category, Space, VenueMap } from '@/types/venue';
@@ -23,7 +24,7 @@ export interface SpaceResult {
   name: TextRun[];
   /** Null when there is none, or the name already holds it. */
   code: TextRun[] | null;
-  /** The alias that explains the match, when the name and code do not. */
+  /** The alias that explains the match, when the name and code do not, or tells twins apart. */
   alias: TextRun[] | null;
   /** Null when no route leads there, and undefined when no start is known. */
   reach: Reach | null | undefined;
@@ -38,6 +39,12 @@ export interface SpaceResult {
 
 const hasMatch = (runs: TextRun[] | null): boolean => Boolean(runs?.some((run) => run.matched));
 const spaced = (text: string): string => ` ${wordsOf(text).join(' ')} `;
+
+/** Where one "Restrooms" is also "Women" and the next is "Men", the alias is what matters. */
+const ownAliasAt = (map: VenueMap, space: Space): number =>
+  space.aliases.findIndex((alias) =>
+    twinsOf(map, space).some((twin) => !twin.aliases.includes(alias)),
+  );
 
 function distanceText(reach: SpaceResult['reach'], t: TFunction): string | null {
   if (reach === undefined) return null;
@@ -67,14 +74,16 @@ export function resultMaker(
     const usualAccess = space.accessible && space.categoryId !== null ? 'accessible' : null;
     const access = request.accessible ? accessOf(map, space, reach) : usualAccess;
     const accessText = access && t(`finder.access.${access}`);
-    const alias = explained ? null : (space.aliases.map(highlight).find(hasMatch) ?? null);
+    const aliases = space.aliases.map(highlight);
+    const alias =
+      (explained ? null : aliases.find(hasMatch)) ?? aliases[ownAliasAt(map, space)] ?? null;
     const description = describeSpace(map, space, t);
     const distance = distanceText(reach, t);
     const inWords = [
       space.name,
       code && space.code,
       alias?.map((run) => run.text).join(''),
-      description.category,
+      description.category !== space.name && description.category,
       description.floorLabel,
       description.building,
       description.landmark,

@@ -25,9 +25,16 @@ function everydayMeanings(word: Word, { everyday }: Lexicon): Matches<EverydayWo
   return exact.size > 0 || isNumber(word.text) ? exact : everyday.direct(word);
 }
 
-export function readTypedWord(text: string, index: SpaceIndex, lexicon: Lexicon): TypedWord {
+export function readTypedWord(
+  text: string,
+  index: SpaceIndex,
+  lexicon: Lexicon,
+  isLast = true,
+): TypedWord {
   const word = readWord(text);
-  const terms = index.vocabulary.direct(word);
+  // People cut words short but not numbers: the "2" of "2f" is not the start of 213.
+  const isFinished = !isLast && isNumber(text);
+  const terms = index.vocabulary.direct(word, isFinished);
   const isLocal = terms.size > 0;
   const costOfLacking = lexicon.optional.get(text);
   // The letter of "k214" must not stand for every category with a word that starts so.

@@ -70,13 +70,13 @@ export class Vocabulary<T extends Word> {
     return matches;
   }
 
-  /** The words that are the typed one, or start with it. */
-  direct(word: Word): Matches<T> {
+  /** The words that are the typed one or, unless it `isFinished`, start with it. */
+  direct(word: Word, isFinished = false): Matches<T> {
     const { spelling, key, otherKey } = word;
     const matches = this.exact(word);
-    this.addStartingWith(matches, spelling, COST.prefix);
+    if (!isFinished) this.addStartingWith(matches, spelling, COST.prefix);
     if (isNumber(spelling) && otherKey === null) {
-      if (this.spellings[0]?.[0] === '0') {
+      if (!isFinished) {
         this.addStartingWith(matches, `0${spelling}`, COST.unpaddedPrefix);
       }
       this.byDigitGroup.get(key)?.forEach((term) => offer(matches, term, COST.part));
@@ -130,19 +130,15 @@ function offer<T>(matches: Matches<T>, term: T, cost: number): void {
   if (cost < (matches.get(term) ?? Infinity)) matches.set(term, cost);
 }
 
-function slipCost(word: Word, term: Word, mostSlips: number, halfTyped: boolean): number | null {
+function slipCost(word: Word, term: Word, mostSlips: number, unknown: boolean): number | null {
   const typed = word.spelling;
   const forgiven = Math.min(mostSlips, slipsForgiven(Math.max(typed.length, term.spelling.length)));
   const plural = word.key !== typed || term.key !== term.spelling;
   for (let slips = 1; slips <= forgiven; slips++) {
     if (isWithinSlips(typed, term.spelling, slips, false)) return slips * COST.slip;
-    if (slips > slipsForgiven(word.key.length)) continue;
+    if (!unknown || slips > slipsForgiven(word.key.length)) continue;
     if (plural && isWithinSlips(word.key, term.key, slips, false)) return slips * COST.slip;
-    if (
-      halfTyped &&
-      typed[0] === term.spelling[0] &&
-      isWithinSlips(typed, term.spelling, slips, true)
-    ) {
+    if (typed[0] === term.spelling[0] && isWithinSlips(typed, term.spelling, slips, true)) {
       return slips * COST.slip + COST.prefix;
     }
   }

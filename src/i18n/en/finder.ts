@@ -49,8 +49,9 @@ export const finder = {
     categories: {
       food: 'food eat lunch breakfast dinner dining hungry meal snack sandwich drink coffee tea cafe cafeteria canteen restaurant refectory mensa bistro catering',
       reception:
-        'reception front desk information info help helpdesk welcome enquiries inquiries check-in',
-      restrooms: 'restroom toilet wc loo lavatory bathroom washroom ladies gents men women',
+        'reception front desk information info help helpdesk welcome enquiries inquiries checkin',
+      restrooms:
+        'restroom toilet wc loo lavatory bathroom washroom ladies gents men women unisex gender neutral',
       meeting_rooms: 'meeting conference seminar boardroom',
       common_areas: 'common lounge seating sit wait waiting relax study social',
       practical_services: 'services amenities facilities',
@@ -76,7 +77,12 @@ export const finder = {
       'lobby foyer atrium',
       'shop store kiosk',
       'gift souvenir',
-      'atm cash cashpoint',
+      'shop souvenir',
+      'help support',
+      'housing accommodation',
+      'registry registrar registration enrolment',
+      'unisex neutral',
+      'atm cash cashpoint money',
       'cloakroom wardrobe coat',
       'locker luggage',
       'print printer printing copy copier photocopier',
@@ -86,7 +92,8 @@ export const finder = {
       'doctor nurse medical clinic health infirmary aid',
       'pharmacy chemist',
       'prayer chapel faith',
-      'baby nappy diaper changing',
+      'baby nappy diaper nursing breastfeeding lactation',
+      'change changing',
       'bike bicycle cycle',
       'post mail parcel',
       'centre center',
@@ -105,12 +112,17 @@ export const finder = {
     accessible: 'accessible disabled wheelchair handicap handicapped step-free',
     /** A space may lack these. */
     filler:
-      'room rm no nr number the and of in on at to for me near nearest closest where is are an how do can get go find need want please',
+      'room rm no nr number the and of in on at to for me near nearby nearest closest where is are an how do can get go find need want please',
     /** Fillers in a sentence, but not in "A-214" or "Annex I". */
     fillerLetters: 'a i',
+    /** Visitors add these to a name or a door number. They are given up if nothing is found. */
+    vague:
+      'office classroom class hall lecture lab department dept centre center desk service area space suite point station check public',
     floor: 'level floor storey lvl fl l f',
     /** From the ground floor up. */
     floorNames: 'ground first second third fourth fifth sixth seventh eighth ninth tenth',
+    /** Every floor below the ground. */
+    basement: 'basement',
     ordinalEndings: 'st nd rd th',
   },
 } as const;
