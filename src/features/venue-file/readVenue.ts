@@ -28,6 +28,10 @@ const unmarkedLevelChanges = (venue: VenueFile): Problem[] =>
       ),
     );
 
+/** Faults between well-formed items that would break the map or mislead a route. */
+export const mapErrors = (venue: VenueFile): Problem[] =>
+  structureErrors(venue).concat(unmarkedLevelChanges(venue));
+
 /**
  * Validates a venue file or a downloaded location, and fills in what it may leave out.
  * `lenient` is for the app: it refuses only what would break the map or mislead a route.
@@ -47,8 +51,7 @@ export function readVenue(
 
   const venue = parsed.data;
   const errors = [
-    ...structureErrors(venue),
-    ...unmarkedLevelChanges(venue),
+    ...mapErrors(venue),
     ...(lenient ? [] : [...looseEnds(venue), ...strayPoints(venue)]),
   ];
   if (errors.length > 0) return { ok: false, failure: errors };
