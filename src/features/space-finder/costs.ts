@@ -4,13 +4,14 @@
  */
 export const COST = {
   exact: 0,
-  /** The query is a whole name, code or alias, but punctuated, spelt or ordered differently. */
-  repunctuated: 1,
-  respelt: 2,
-  reordered: 3,
+  /** The query is a whole name, code or alias, but spaced, grouped, spelt or ordered differently. */
+  respaced: 1,
+  regrouped: 2,
+  respelt: 3,
+  reordered: 4,
   /** Words were joined, or read as a floor or a building. */
-  reread: 4,
-  missingFiller: 6,
+  reread: 5,
+  missingFiller: 8,
   /** The space's text has more words than the query. */
   notWhole: 32,
   prefix: 2 ** 6,

@@ -72,6 +72,13 @@ describe('door codes', () => {
     },
   );
 
+  test.each(['K5-1', 'K-5-1', 'K 5.1'])(
+    'of codes that differ only in spacing, %s finds its own',
+    (code) => {
+      expect(idsFound(coded('K5-1', 'K-5-1', 'K 5.1'), code.toLowerCase())[0]).toBe(code);
+    },
+  );
+
   test('any spacing, punctuation and padding of any code puts it first', () => {
     const code = fc.tuple(
       fc.constantFrom('', 'A', 'B', 'F', 'L', 'V', 'AT', 'LT'),

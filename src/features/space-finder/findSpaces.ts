@@ -24,7 +24,7 @@ function match(query: Query, request: SearchRequest, words = query.words): Hits 
   const anyWillDo = Boolean(start || accessible);
   const readings = readingsOf(query, words);
   return (
-    readings.map((reading) => matchReading(map, reading, categoryId, anyWillDo)).reduce(merge) ??
+    readings.map((reading) => matchReading(query, reading, categoryId, anyWillDo)).reduce(merge) ??
     readings.map((reading) => matchPlace(map, reading, categoryId)).reduce(merge)
   );
 }

@@ -69,6 +69,15 @@ function followsService(typed: TypedWord[], at: number): boolean {
   return Boolean(before?.namesCategory && !before.costOfLacking) && typed[at]!.word.text[0] !== '0';
 }
 
+/** The "nd" of "2nd", or the "n" of "toilet 2n". */
+function isOrdinalEnding(typed: TypedWord[], at: number, { ordinalEndings }: Lexicon): boolean {
+  const text = typed[at]?.word.text;
+  if (!text) return false;
+  if (ordinalEndings.has(text)) return true;
+  const mayBeHalfTyped = at === typed.length - 1 && followsService(typed, at - 1);
+  return mayBeHalfTyped && Array.from(ordinalEndings).some((ending) => ending.startsWith(text));
+}
+
 /** The longest run of words that names a floor: "level 2", "2nd floor", "b1", "ground". */
 export function floorPhrase(
   map: VenueMap,
@@ -86,7 +95,7 @@ export function floorPhrase(
       let end = at + keys.length;
       if (end > typed.length) return;
       if (!keys.every((key, offset) => key === keyOf(typed[at + offset]!.word, lexicon))) return;
-      if (lexicon.ordinalEndings.has(typed[end]?.word.text ?? '')) end++;
+      if (isOrdinalEnding(typed, end, lexicon)) end++;
       const led = isFloorWord(typed[start - 1], lexicon);
       if (led) start--;
       // "level 2f" says it twice, but the "f" of "level 2 f12" starts a code.

@@ -3,6 +3,7 @@ import type { VenueMap } from '@/types/venue';
 
 import { COST } from './costs';
 import { FOUND, intersect, type Hits } from './hits';
+import type { Query } from './query';
 import type { Reading } from './readings';
 import { spaceIndexOf, type SpaceList } from './spaceIndex';
 import type { Finds, TypedWord } from './typedWord';
@@ -62,7 +63,7 @@ function requiredWords(words: TypedWord[]): TypedWord[] {
  * not favour a space that happens to be called just that.
  */
 export function matchReading(
-  map: VenueMap,
+  { map, text }: Query,
   reading: Reading,
   categoryId: string | null,
   anyWillDo: boolean,
@@ -87,7 +88,8 @@ export function matchReading(
   const keepingOne = optional.map((kept) =>
     words.filter((word) => word === kept || required.includes(word)),
   );
-  favourWholePhrases(scores, [required, ...keepingOne, ...(optional.length > 1 ? [words] : [])]);
+  const wordings = [required, ...keepingOne, ...(optional.length > 1 ? [words] : [])];
+  favourWholePhrases(scores, wordings, text);
   return hits;
 }
 

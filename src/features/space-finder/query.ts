@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { VenueMap } from '@/types/venue';
 
 import { COST } from './costs';
+import { fold } from './fold';
 import { lexiconOf, type Lexicon } from './lexicon';
 import { spaceIndexOf, type SpaceIndex } from './spaceIndex';
 import { readTypedWord, type TypedWord } from './typedWord';
@@ -16,6 +17,8 @@ export interface Query {
   map: VenueMap;
   index: SpaceIndex;
   lexicon: Lexicon;
+  /** Folded, with its spacing and punctuation. */
+  text: string;
   words: TypedWord[];
   /** The last word, if it stands apart as in "204 s" and unlike "204s". */
   beingTyped: TypedWord | undefined;
@@ -43,6 +46,7 @@ export function readQuery(map: VenueMap, text: string, t: TFunction): Query {
     map,
     index,
     lexicon,
+    text: fold(kept.trim()),
     words,
     beingTyped: standsApart ? words[words.length - 1] : undefined,
   };

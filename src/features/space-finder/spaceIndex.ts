@@ -9,6 +9,7 @@ export type SpaceList = number[];
 
 /** A distinct name, code or alias. */
 export interface Phrase {
+  text: string;
   terms: Term[];
   spaces: SpaceList;
 }
@@ -78,7 +79,7 @@ function* buildIndex(map: VenueMap): Steps<SpaceIndex> {
   function phraseOf(text: string): Phrase {
     let phrase = phrases.get(text);
     if (!phrase) {
-      phrase = { terms: termsOf(text), spaces: [] };
+      phrase = { text, terms: termsOf(text), spaces: [] };
       phrases.set(text, phrase);
     }
     return phrase;
