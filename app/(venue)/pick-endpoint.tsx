@@ -13,17 +13,24 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { leavePage, Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { spaceEndpoint } from '@/features/journey/endpoints';
+import { lastSeenAt } from '@/features/journey/likelyStarts';
 import { useEndpointChoice } from '@/hooks/useEndpointChoice';
+import { useJourney } from '@/hooks/useJourney';
+import { useVenueMap } from '@/hooks/useVenueMap';
 import { gap } from '@/theme/tokens';
 import type { Endpoint } from '@/types/route';
 
 export default function PickEndpointScreen(): ReactElement {
   const { t } = useTranslation();
-  const { end } = useLocalSearchParams();
+  const { end, by } = useLocalSearchParams();
   const purpose = end === 'destination' || end === 'lost' ? end : 'start';
   const forStart = purpose !== 'destination';
   const choose = useEndpointChoice(purpose);
-  const [onMap, setOnMap] = useState(false);
+  const [onMap, setOnMap] = useState(by === 'map');
+  const map = useVenueMap();
+  const trip = useJourney((journey) => (purpose === 'lost' ? journey.trip : null));
+  const destination = useJourney((journey) => (trip ?? journey.plan).to);
+  const lostNear = trip && lastSeenAt(map, trip);
 
   function pick(endpoint: Endpoint): void {
     if (choose(endpoint)) leavePage();
@@ -40,14 +47,15 @@ export default function PickEndpointScreen(): ReactElement {
     );
     return (
       <Page kind="stacked" title={title} action={search}>
-        <MapPick onPick={pick} />
+        <MapPick forStart={forStart} near={lostNear} onPick={pick} />
       </Page>
     );
   }
   return (
     <Page kind="stacked" title={title}>
       <SpaceFinder
-        autoFocus
+        // The keyboard would hide the places that a lost visitor may recognise.
+        autoFocus={!lostNear}
         label={title}
         onPick={(space) => pick(spaceEndpoint(space))}
         idle={
@@ -59,10 +67,13 @@ export default function PickEndpointScreen(): ReactElement {
             )}
             <ChoiceRow
               icon={MapPinned}
+              colour="accent"
               name={t('journey.picker.onMap')}
               onPress={() => setOnMap(true)}
             />
-            {forStart && <StartSuggestions onPick={pick} />}
+            {forStart && (
+              <StartSuggestions destination={destination} lostNear={lostNear} onPick={pick} />
+            )}
           </>
         }
       />

@@ -10,8 +10,8 @@ export const paths = {
   settings: '/settings',
   space: (spaceId: string) => ({ pathname: '/space', params: { spaceId } }) as const,
   article: (newsId: string) => ({ pathname: '/article', params: { newsId } }) as const,
+  /** The planner, or guidance once the visitor has set off. */
   planRoute: '/plan-route',
-  pickEndpoint: (end: 'start' | 'destination' | 'lost') =>
-    ({ pathname: '/pick-endpoint', params: { end } }) as const,
-  guidance: '/guidance',
+  pickEndpoint: (end: 'start' | 'destination' | 'lost', by: 'search' | 'map' = 'search') =>
+    ({ pathname: '/pick-endpoint', params: { end, by } }) as const,
 } as const;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { routeIfPossible } from '@/features/journey/course';
-import { chooseStart, turnUpAt } from '@/features/journey/transitions';
+import { chooseStart, restartFrom } from '@/features/journey/transitions';
 import { changeJourney, changePlan } from '@/stores/journeyStore';
 import { notify } from '@/stores/noticeStore';
 import type { Endpoint } from '@/types/route';
@@ -28,7 +28,7 @@ export function useEndpointChoice(purpose: ChoicePurpose): (endpoint: Endpoint) 
       notify(t('journey.planner.noRoute'), 'error');
       return false;
     }
-    const place = purpose === 'lost' ? turnUpAt : chooseStart;
+    const place = purpose === 'lost' ? restartFrom : chooseStart;
     if (purpose === 'destination') changePlan(id, { to: endpoint });
     else changeJourney(id, (journey, now) => place(journey, endpoint, now));
     return true;

@@ -1,25 +1,26 @@
 import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useJourneyStore, type Journeys } from '@/stores/journeyStore';
 import { usePositionStore, type PositionState } from '@/stores/positionStore';
 
 const TICK_MS = 1000;
 
-type Moment = PositionState & { now: number };
+type Moment = PositionState & Journeys & { now: number };
 
 function subscribe(onChange: () => void): () => void {
   const ticker = setInterval(onChange, TICK_MS);
-  const unsubscribe = usePositionStore.subscribe(onChange);
+  const subscriptions = [usePositionStore.subscribe(onChange), useJourneyStore.subscribe(onChange)];
   return () => {
     clearInterval(ticker);
-    unsubscribe();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }
 
-/** A value that depends on the clock or the position. Renders again only when it changes. */
+/** A fact about the visitor that time can change. Renders again only when it does change. */
 export function useLapsing<T>(read: (moment: Moment) => T): T {
   const readStable = useShallow(read);
   return useSyncExternalStore(subscribe, () =>
-    readStable({ ...usePositionStore.getState(), now: Date.now() }),
+    readStable({ ...usePositionStore.getState(), ...useJourneyStore.getState(), now: Date.now() }),
   );
 }

@@ -1,16 +1,16 @@
 import * as z from 'zod/mini';
 
+import type { Course } from '@/features/journey/course';
 import { spaceEndpoint } from '@/features/journey/endpoints';
 import {
   journeySchema,
   NO_JOURNEY,
   type Journey,
   type Plan,
-  type Trip,
 } from '@/features/journey/journeySchema';
 import { leavesFloor } from '@/features/journey/progress';
-import { reachStep, turnUpAt } from '@/features/journey/transitions';
-import type { Endpoint, Route } from '@/types/route';
+import { editPlan, reachStep, turnUpAt } from '@/features/journey/transitions';
+import type { Endpoint } from '@/types/route';
 import type { Space } from '@/types/venue';
 
 import { createDeviceStore } from './deviceStore';
@@ -20,7 +20,7 @@ const schema = z.object({
   journeys: z.array(z.object({ locationId: z.string(), journey: journeySchema })),
 });
 
-type Journeys = z.infer<typeof schema>;
+export type Journeys = z.infer<typeof schema>;
 
 export const useJourneyStore = createDeviceStore<Journeys>('journeys', schema, () => ({
   journeys: [],
@@ -44,27 +44,28 @@ export function changeJourney(
 }
 
 export function changePlan(locationId: string, fields: Partial<Plan>): void {
-  changeJourney(locationId, (journey) => ({ ...journey, plan: { ...journey.plan, ...fields } }));
+  changeJourney(locationId, (journey) => editPlan(journey, fields));
 }
 
-/** Moves guidance between two steps. Setting off is a move from step -1. */
+/** Moves guidance from the course's current step to `step`. */
 export function moveAlong(
   locationId: string,
-  trip: Pick<Trip, 'from' | 'to' | 'accessible'>,
-  route: Route,
-  move: { from: number; to: number },
+  { from, to, route, index }: Course,
+  step: number,
 ): void {
   const { statedFloor } = usePositionStore.getState();
-  if (statedFloor && leavesFloor(route.steps, move.from, move.to, statedFloor.floorId)) {
+  const trip = { from, to, accessible: route.accessible };
+  changeJourney(locationId, (journey, now) => reachStep(journey, trip, route, step, now));
+  if (statedFloor && leavesFloor(route.steps, index, step, statedFloor.floorId)) {
     forgetFloor(locationId);
   }
-  changeJourney(locationId, (journey, now) => reachStep(journey, trip, route, move.to, now));
 }
 
-/** For a "you are here" link, which gives both a start and a floor. */
-export function standAt(locationId: string, space: Space): void {
+/** For a "you are here" link, which gives both a start and a floor. True if it replanned a route. */
+export function standAt(locationId: string, space: Space): boolean {
   changeJourney(locationId, (journey, now) => turnUpAt(journey, spaceEndpoint(space), now));
   stateFloor(locationId, space.floorId);
+  return journeyIn(useJourneyStore.getState(), locationId).trip !== null;
 }
 
 /** Fills the planner from a link. A sender's mode never turns off the visitor's own setting. */

@@ -14,8 +14,6 @@ import { useVenueMap } from '@/hooks/useVenueMap';
 import { gap } from '@/theme/tokens';
 import type { Endpoint } from '@/types/route';
 
-import { MoreBelow } from './MoreBelow';
-
 /** The end of a route, with the space's practical instructions, which matter most at its door. */
 export function Arrival({ at }: { at: Endpoint }): ReactElement {
   const { t } = useTranslation();
@@ -23,30 +21,28 @@ export function Arrival({ at }: { at: Endpoint }): ReactElement {
   const { name, detail } = labelEndpoint(map, at, t, 'destination')!;
   const space = at.kind === 'space' ? spacesById(map).get(at.spaceId) : undefined;
   return (
-    <MoreBelow>
-      <View style={styles.arrival}>
-        <Glyph icon={Check} colour="surface" disc="success" />
-        <View style={styles.text}>
-          <Txt role="heading" variant="heading">
-            {t('journey.guidance.arrived')}
-          </Txt>
-          <Txt variant="strong">{name}</Txt>
-          <Txt variant="small" colour="inkSoft">
-            {detail}
-          </Txt>
-          {space?.profile?.instructions ? <Txt>{space.profile.instructions}</Txt> : null}
-          {space?.profile && (
-            <ActionButton
-              compact
-              look="outline"
-              label={t('journey.guidance.profile')}
-              onPress={() => router.navigate(paths.space(space.id))}
-              style={styles.profile}
-            />
-          )}
-        </View>
+    <View style={styles.arrival}>
+      <Glyph icon={Check} colour="surface" disc="success" />
+      <View style={styles.text}>
+        <Txt role="heading" variant="heading">
+          {t('journey.guidance.arrived')}
+        </Txt>
+        <Txt variant="strong">{name}</Txt>
+        <Txt variant="small" colour="inkSoft">
+          {detail}
+        </Txt>
+        {space?.profile?.instructions ? <Txt>{space.profile.instructions}</Txt> : null}
+        {space?.profile && (
+          <ActionButton
+            compact
+            look="outline"
+            label={t('journey.guidance.profile')}
+            onPress={() => router.navigate(paths.space(space.id))}
+            style={styles.profile}
+          />
+        )}
       </View>
-    </MoreBelow>
+    </View>
   );
 }
 

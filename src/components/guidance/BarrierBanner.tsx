@@ -10,12 +10,13 @@ import type { Route } from '@/types/route';
 
 interface BarrierBannerProps {
   route: Route;
+  bodyLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shown when accessible mode could not be met. */
-export function BarrierBanner({ route, style }: BarrierBannerProps): ReactElement | null {
+export function BarrierBanner({ route, ...look }: BarrierBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const notice = barrierNotice(useVenueMap(), route, t);
-  return notice && <Callout icon={TriangleAlert} {...notice} style={style} />;
+  return notice && <Callout icon={TriangleAlert} {...notice} {...look} />;
 }

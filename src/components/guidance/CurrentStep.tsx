@@ -7,41 +7,43 @@ import { toggleState } from '@/components/ui/toggleState';
 import { Txt } from '@/components/ui/Txt';
 import type { Course } from '@/features/journey/course';
 import { gap, palette, TOUCH_TARGET } from '@/theme/tokens';
-import type { Cue, Endpoint } from '@/types/route';
+import type { Cue } from '@/types/route';
 
-import { Arrival } from './Arrival';
-import { BarrierBanner } from './BarrierBanner';
-import { MoreBelow } from './MoreBelow';
 import { BADGE_SIDE, StepBadge } from './StepBadge';
 import { StepFacts } from './StepFacts';
 import { TURN_ICONS } from './turnIcons';
 
 /** The instruction is large already: this brings it level with body text at 200%. */
 const INSTRUCTION_TEXT_SCALE = 1.5;
+/** The letters that two lines of the largest size hold. */
+const TWO_LINES = 44;
 
 interface CurrentStepProps {
   course: Course;
-  to: Endpoint;
+  /** The screen has room for a larger instruction. */
+  roomy: boolean;
   shownCue?: Cue;
   onCue: (cue: Cue) => void;
 }
 
-export function CurrentStep({ course, to, shownCue, onCue }: CurrentStepProps): ReactElement {
+export function CurrentStep({ course, roomy, shownCue, onCue }: CurrentStepProps): ReactElement {
   const { t } = useTranslation();
   const { route, index } = course;
-  const step = route.steps[index];
+  const step = route.steps[index]!;
   const next = route.steps[index + 1];
-  if (!step) return <Arrival at={to} />;
 
   const count = t('journey.guidance.count', { step: index + 1, total: route.steps.length });
   return (
-    <MoreBelow>
-      {index === 0 && <BarrierBanner route={route} style={styles.banner} />}
+    <>
       <View style={[styles.row, styles.step, step.floorChange && styles.lit]}>
         <StepBadge step={step} />
         <View style={styles.fill}>
           <StepFacts route={route} step={step} caption={count} />
-          <Txt role="heading" variant="heading" maxFontSizeMultiplier={INSTRUCTION_TEXT_SCALE}>
+          <Txt
+            role="heading"
+            variant={roomy && step.text.length <= TWO_LINES ? 'headline' : 'heading'}
+            maxFontSizeMultiplier={INSTRUCTION_TEXT_SCALE}
+          >
             {step.text}
           </Txt>
         </View>
@@ -69,12 +71,11 @@ export function CurrentStep({ course, to, shownCue, onCue }: CurrentStepProps): 
           {t('journey.guidance.then', { text: next.text })}
         </Txt>
       )}
-    </MoreBelow>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { margin: gap.xs, marginBottom: 0 },
   row: { flexDirection: 'row', gap: gap.sm, paddingHorizontal: gap.md },
   step: { paddingVertical: gap.sm },
   lit: { backgroundColor: palette.accentWash },

@@ -15,9 +15,10 @@ import { corner, elevation, gap, iconSize, palette, TOUCH_TARGET } from '@/theme
 import { CHROME_TEXT_SCALE } from './textScale';
 
 /** The part of a map that the strip covers. */
-export const STRIP_INSETS = { top: TOUCH_TARGET, bottom: 0 };
+export const STRIP_INSETS = { top: TOUCH_TARGET + gap.xxs, bottom: 0 };
 /** Leaves the end of the floor before in view. */
-const LEAD_IN = 72;
+const LEAD_IN = 56;
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CHROME_TEXT_SCALE };
 
 interface FloorStripProps {
   stops: FloorStop[];
@@ -28,7 +29,7 @@ interface FloorStripProps {
 /** The route's floors in walking order, over the top edge of a map. */
 export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElement {
   const { t } = useTranslation();
-  const labels = stopLabels(useVenueMap(), stops, t);
+  const labels = stopLabels(useVenueMap(), stops);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef<number[]>([]);
   const reveal = (x = 0): void =>
@@ -40,7 +41,7 @@ export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElem
   return (
     <View role="group" aria-label={t('journey.guidance.floors')} style={styles.strip}>
       <ScrollView
-        key={labels.join()}
+        key={stops.map((stop) => stop.floorId).join()}
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -48,13 +49,15 @@ export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElem
       >
         {stops.map(({ via }, index) => {
           const ink = index === shown ? 'surface' : 'ink';
-          const floor = labels[index]!;
+          const { floor, building } = labels[index]!;
           return (
             <Pressable
               key={index}
               {...toggleState(index === shown)}
               aria-label={t('journey.guidance.floorStop', {
-                floor,
+                floor: building
+                  ? t('journey.spokenPlace', { name: floor, detail: building })
+                  : floor,
                 stop: index + 1,
                 total: stops.length,
               })}
@@ -68,9 +71,16 @@ export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElem
               {via && <Glyph icon={ChevronRight} size="sm" colour="inkSoft" />}
               <View style={[styles.pill, index === shown && styles.shown]}>
                 {via && <SymbolIcon symbol={via} size={iconSize.xs} color={palette[ink]} />}
-                <Txt variant="label" colour={ink} maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
-                  {floor}
-                </Txt>
+                <View style={styles.names}>
+                  <Txt variant="label" colour={ink} {...ONE_LINE}>
+                    {floor}
+                  </Txt>
+                  {building !== null && (
+                    <Txt variant="caption" colour={ink} {...ONE_LINE} style={styles.building}>
+                      {building}
+                    </Txt>
+                  )}
+                </View>
               </View>
             </Pressable>
           );
@@ -82,20 +92,22 @@ export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElem
 
 const styles = StyleSheet.create({
   strip: { position: 'absolute', top: 0, left: 0, maxWidth: '100%' },
-  row: { paddingHorizontal: gap.sm },
+  row: { paddingHorizontal: gap.sm, paddingVertical: gap.xxs },
   stop: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   pressed: { opacity: 0.7 },
   pill: {
     minWidth: TOUCH_TARGET,
-    minHeight: 30,
+    minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: gap.xxs,
     paddingHorizontal: 10,
-    borderRadius: corner.pill,
+    borderRadius: corner.control,
     backgroundColor: palette.surface,
     ...elevation.low,
   },
+  names: { maxWidth: 128, paddingVertical: 2 },
+  building: { marginTop: -3 },
   shown: { backgroundColor: palette.ink },
 });

@@ -12,16 +12,16 @@ import { Txt } from '@/components/ui/Txt';
 import { paths } from '@/constants/paths';
 import { labelEndpoint } from '@/features/journey/endpoints';
 import type { Journey } from '@/features/journey/journeySchema';
-import { hasArrived } from '@/features/journey/progress';
-import { endTrip } from '@/features/journey/transitions';
-import { useTrip } from '@/hooks/useJourney';
+import { unfinishedTrip } from '@/features/journey/progress';
+import { endTrip, resumeTrip } from '@/features/journey/transitions';
 import { useKnownStart } from '@/hooks/useKnownStart';
+import { useLapsing } from '@/hooks/useLapsing';
 import { useVenueMap } from '@/hooks/useVenueMap';
-import { changeJourney } from '@/stores/journeyStore';
+import { changeJourney, journeyIn } from '@/stores/journeyStore';
 import { corner, elevation, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
 
 const KINDS = {
-  trip: { icon: Navigation, colour: 'accent', path: paths.guidance, clear: endTrip },
+  trip: { icon: Navigation, colour: 'accent', path: paths.planRoute, clear: endTrip },
   start: {
     icon: MapPin,
     colour: 'info',
@@ -35,8 +35,9 @@ export function JourneyStrip(): ReactElement | null {
   const { t } = useTranslation();
   const map = useVenueMap();
   const start = useKnownStart();
-  const trip = useTrip();
-  const heading = trip && !hasArrived(trip) ? trip.to : null;
+  const heading = useLapsing(
+    (moment) => unfinishedTrip(journeyIn(moment, map.location.id).trip, moment.now)?.to ?? null,
+  );
 
   const destination = labelEndpoint(map, heading, t, 'destination');
   const place =
@@ -48,7 +49,10 @@ export function JourneyStrip(): ReactElement | null {
     <View style={styles.strip}>
       <Pressable
         role="button"
-        onPress={() => router.navigate(path)}
+        onPress={() => {
+          if (destination) changeJourney(map.location.id, resumeTrip);
+          router.navigate(path);
+        }}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
         <Glyph icon={icon} size="sm" colour={colour} />

@@ -50,6 +50,11 @@ export function StepList({
         >
           <StepBadge step={step} />
           <View style={styles.text}>
+            {index === current && (
+              <Txt variant="overline" colour="accentDeep">
+                {t('journey.guidance.now')}
+              </Txt>
+            )}
             <Txt variant="strong" colour={index < current ? 'inkSoft' : 'ink'}>
               {step.text}
             </Txt>

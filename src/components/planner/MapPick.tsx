@@ -5,23 +5,35 @@ import { StyleSheet, View } from 'react-native';
 import { BuildingPicker } from '@/components/map/BuildingPicker';
 import { FloorCanvas } from '@/components/map/FloorCanvas';
 import { LevelPicker } from '@/components/map/LevelPicker';
+import { LocateButton } from '@/components/position/LocateButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Txt } from '@/components/ui/Txt';
 import type { PlanTap } from '@/features/floor-plan/hitTest';
 import { labelEndpoint } from '@/features/journey/endpoints';
 import { floorsById } from '@/features/venue-index/lookups';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDot } from '@/hooks/useDot';
 import { useShownFloor } from '@/hooks/useShownFloor';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { gap } from '@/theme/tokens';
-import type { Endpoint } from '@/types/route';
+import type { Endpoint, FloorPoint } from '@/types/route';
+
+interface MapPickProps {
+  /** A start can also be the visitor's position. */
+  forStart: boolean;
+  /** Where to open, if not on the floor that the Map shows. */
+  near: FloorPoint | null;
+  onPick: (endpoint: Endpoint) => void;
+}
 
 /** A tap picks the space under it, or else that very spot. */
-export function MapPick({ onPick }: { onPick: (endpoint: Endpoint) => void }): ReactElement {
+export function MapPick({ forStart, near, onPick }: MapPickProps): ReactElement {
   const { t } = useTranslation();
   const map = useVenueMap();
   const mapFloor = useShownFloor();
-  const [chosenId, setFloorId] = useState(mapFloor.id);
+  const [chosenId, setFloorId] = useState(near?.floorId ?? mapFloor.id);
+  const [centre, setCentre] = useState(near?.point);
+  const dot = useDot();
   const floorId = floorsById(map).has(chosenId) ? chosenId : mapFloor.id;
   const [picked, setPicked] = useState<Endpoint | null>(null);
   const place = labelEndpoint(map, picked, t, 'start');
@@ -33,6 +45,12 @@ export function MapPick({ onPick }: { onPick: (endpoint: Endpoint) => void }): R
       setPicked(spaceId === null ? { kind: 'spot', floorId, point } : { kind: 'space', spaceId });
   }
 
+  function takeDot({ floorId: dotFloorId, point }: FloorPoint): void {
+    setFloorId(dotFloorId);
+    setCentre(point);
+    setPicked({ kind: 'position', floorId: dotFloorId, point });
+  }
+
   return (
     <>
       <View style={styles.map}>
@@ -40,7 +58,10 @@ export function MapPick({ onPick }: { onPick: (endpoint: Endpoint) => void }): R
           floorId={floorId}
           selectedSpaceId={picked?.kind === 'space' ? picked.spaceId : null}
           pin={picked?.kind === 'spot' ? picked : null}
+          dot={dot}
+          focus={centre && { key: JSON.stringify(centre), points: [centre] }}
           onTap={takeTap}
+          trailing={forStart && <LocateButton floorId={floorId} onLocated={takeDot} />}
           leading={(room) => <LevelPicker room={room} floorId={floorId} onChange={setFloorId} />}
         />
         <View style={styles.buildings}>

@@ -12,19 +12,34 @@ interface CalloutProps {
   icon: LucideIcon;
   title: string;
   body?: string;
+  /** Cuts the body short on screen. It is still read out whole. */
+  bodyLines?: number;
+  tone?: 'warning' | 'success';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A warning in the flow of a screen, read out when it appears. */
-export function Callout({ icon, title, body, style, children }: CalloutProps): ReactElement {
+/** A message in the flow of a screen, read out when it appears. */
+export function Callout({
+  icon,
+  title,
+  body,
+  bodyLines,
+  tone = 'warning',
+  style,
+  children,
+}: CalloutProps): ReactElement {
   useAnnouncement(body ? `${title}\n${body}` : title);
   return (
-    <View style={[styles.callout, style]}>
-      <Glyph icon={icon} colour="warning" />
+    <View style={[styles.callout, styles[tone], style]}>
+      <Glyph icon={icon} colour={tone} />
       <View style={styles.text}>
         <Txt variant="strong">{title}</Txt>
-        {body ? <Txt variant="small">{body}</Txt> : null}
+        {body ? (
+          <Txt variant="small" numberOfLines={bodyLines}>
+            {body}
+          </Txt>
+        ) : null}
         {children}
       </View>
     </View>
@@ -38,8 +53,8 @@ const styles = StyleSheet.create({
     padding: gap.sm,
     borderRadius: corner.control,
     borderWidth: 1,
-    borderColor: palette.warning,
-    backgroundColor: palette.warningWash,
   },
+  warning: { borderColor: palette.warning, backgroundColor: palette.warningWash },
+  success: { borderColor: palette.success },
   text: { flex: 1, gap: 2 },
 });

@@ -12,9 +12,13 @@ import { routeKey } from './progress';
 /** A trip laid on the current map. */
 export interface Course {
   from: Endpoint;
+  to: Endpoint;
   route: Route;
-  /** The current step, or the number of steps on arrival. */
+  /** The current step: -1 before setting off, and the number of steps on arrival. */
   index: number;
+}
+
+interface LaidCourse extends Course {
   /** The stored progress belongs to another route, or to none. */
   replanned: boolean;
 }
@@ -45,16 +49,16 @@ export function layCourse(
   { from, to, accessible, progress }: Trip,
   route: Route | null,
   t: TFunction,
-): Outcome<Course, 'gone' | 'noRoute'> {
+): Outcome<LaidCourse, 'gone' | 'noRoute'> {
   if (!endpointExists(map, to)) return { ok: false, failure: 'gone' };
   const on = (
     way: Route | null,
     start: Endpoint,
     index: number,
     replanned: boolean,
-  ): Outcome<Course, 'noRoute'> =>
+  ): Outcome<LaidCourse, 'noRoute'> =>
     way
-      ? { ok: true, value: { from: start, route: way, index, replanned } }
+      ? { ok: true, value: { from: start, to, route: way, index, replanned } }
       : { ok: false, failure: 'noRoute' };
 
   if (!progress) return on(route, from, 0, true);

@@ -47,6 +47,8 @@ export const journeySchema = z.object({
   lastDestination: z.nullable(endpoint),
   plan,
   trip: z.nullable(trip),
+  /** Which of `plan` and `trip` the route screen shows. */
+  stage: z.enum(['planning', 'following']),
 });
 
 /** All that is remembered of a visitor's movements in one location. */
@@ -60,4 +62,5 @@ export const NO_JOURNEY: Journey = {
   lastDestination: null,
   plan: { from: 'known', to: null, accessible: null },
   trip: null,
+  stage: 'planning',
 };

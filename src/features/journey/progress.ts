@@ -11,6 +11,9 @@ export const liveTrip = (trip: Trip | null, now: number): Trip | null =>
 
 export const hasArrived = (trip: Trip): boolean => trip.progress?.reached === null;
 
+export const unfinishedTrip = (trip: Trip | null, now: number): Trip | null =>
+  trip && !hasArrived(trip) ? liveTrip(trip, now) : null;
+
 /** Leaves out names and ids, which a location can change without changing the way. */
 export const routeKey = (route: Route): string =>
   JSON.stringify(route.steps.map((step) => [step.kind, step.distanceM, step.path[0]]));
@@ -20,6 +23,12 @@ export function progressAt(route: Route, index: number): NonNullable<Trip['progr
   const start = route.steps[stepIndex]?.path[0];
   const reached = start ? { floorId: start.floorId, point: start.point } : null;
   return { routeKey: routeKey(route), stepIndex, reached };
+}
+
+/** The step that an unfinished trip has reached, if `route` is its route; otherwise the first. */
+export function stepToResume(trip: Trip | null, route: Route): number {
+  const progress = trip?.progress;
+  return progress?.reached && progress.routeKey === routeKey(route) ? progress.stepIndex : 0;
 }
 
 /** From the beginning of step `index` to the destination. */

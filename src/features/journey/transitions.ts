@@ -1,24 +1,26 @@
 import type { Endpoint, Route } from '@/types/route';
 
 import { sameSpace } from './endpoints';
-import { NO_JOURNEY, type Journey, type Trip, type Whereabouts } from './journeySchema';
-import { hasArrived, liveTrip, progressAt } from './progress';
+import { NO_JOURNEY, type Journey, type Plan, type Trip, type Whereabouts } from './journeySchema';
+import { hasArrived, progressAt, unfinishedTrip } from './progress';
 
 /** A past position says nothing once the dot has gone, so it is not remembered as a place. */
 const placedAt = (endpoint: Endpoint, chosen: boolean, at: number): Whereabouts | null =>
   endpoint.kind === 'position' ? null : { endpoint, chosen, at };
 
+export function editPlan(journey: Journey, fields: Partial<Plan>): Journey {
+  return { ...journey, plan: { ...journey.plan, ...fields }, stage: 'planning' };
+}
+
+export const resumeTrip = (journey: Journey): Journey => ({ ...journey, stage: 'following' });
+
 /** "Go here": a new plan, from wherever the visitor is known to be. */
 export function headFor(journey: Journey, to: Endpoint): Journey {
-  return { ...journey, plan: { ...NO_JOURNEY.plan, to } };
+  return editPlan(journey, { ...NO_JOURNEY.plan, to });
 }
 
 export function chooseStart(journey: Journey, from: Endpoint, now: number): Journey {
-  return {
-    ...journey,
-    whereabouts: placedAt(from, true, now),
-    plan: { ...journey.plan, from: 'known' },
-  };
+  return { ...editPlan(journey, { from: 'known' }), whereabouts: placedAt(from, true, now) };
 }
 
 /** "Start from here": keeps a destination that was already chosen, unless it is the same place. */
@@ -29,15 +31,20 @@ export function setOutFrom(journey: Journey, from: Endpoint, now: number): Journ
   return chooseStart({ ...journey, plan }, from, now);
 }
 
-/** The visitor turns out to be at `from`. A route that they are following starts again there. */
-export function turnUpAt(journey: Journey, from: Endpoint, now: number): Journey {
-  const trip = liveTrip(journey.trip, now);
+/** "I'm lost". It holds after the last step too, for a visitor who has not found the door. */
+export function restartFrom(journey: Journey, from: Endpoint, now: number): Journey {
+  const { trip } = journey;
   return {
-    ...journey,
+    ...editPlan(journey, { from: 'known' }),
     whereabouts: placedAt(from, false, now),
-    plan: { ...journey.plan, from: 'known' },
-    trip: trip && !hasArrived(trip) ? { ...trip, from, progress: null, at: now } : null,
+    trip: trip && { ...trip, from, progress: null, at: now },
+    stage: trip ? 'following' : 'planning',
   };
+}
+
+/** A scanned code. A route that the visitor is still on starts again there. */
+export function turnUpAt(journey: Journey, from: Endpoint, now: number): Journey {
+  return restartFrom({ ...journey, trip: unfinishedTrip(journey.trip, now) }, from, now);
 }
 
 /** Makes step `index` current; one past the last step is the arrival. */
@@ -50,7 +57,7 @@ export function reachStep(
 ): Journey {
   const trip = { from, to, accessible, progress: progressAt(route, index), at: now };
   // The planner keeps showing this route, for a visitor who goes back to change it.
-  const moved = { ...journey, trip, plan: { from, to, accessible } };
+  const moved = { ...resumeTrip(journey), trip, plan: { from, to, accessible } };
   if (hasArrived(trip)) {
     const whereabouts = placedAt(to, false, now);
     return { ...moved, whereabouts, lastDestination: whereabouts?.endpoint ?? null };

@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { floorsById } from '@/features/venue-index/lookups';
+import { buildingsById, floorsById } from '@/features/venue-index/lookups';
 import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
 import type { Route, RouteStep } from '@/types/route';
 import type { VenueMap } from '@/types/venue';
 
-import { floorName } from './endpoints';
 import type { FloorStop } from './routeViews';
 
 const distance = (metres: number, t: TFunction): string =>
@@ -42,13 +41,19 @@ export function spokenStep(route: Route, index: number, t: TFunction): string {
     .join('. ');
 }
 
-/** On a route through several buildings, the first floor in each also names the building. */
-export function stopLabels(map: VenueMap, stops: FloorStop[], t: TFunction): string[] {
+export interface StopLabel {
+  floor: string;
+  /** Null on a route that stays in one building. */
+  building: string | null;
+}
+
+export function stopLabels(map: VenueMap, stops: FloorStop[]): StopLabel[] {
   const floors = stops.map(({ floorId }) => floorsById(map).get(floorId)!);
   const crossesOver = new Set(floors.map((floor) => floor.buildingId)).size > 1;
-  return floors.map(({ id, label, buildingId }, index) =>
-    crossesOver && buildingId !== floors[index - 1]?.buildingId ? floorName(map, id, t) : label,
-  );
+  return floors.map(({ label, buildingId }) => ({
+    floor: label,
+    building: crossesOver ? buildingsById(map).get(buildingId)!.name : null,
+  }));
 }
 
 /** A step's distance and floor. A ride that is recorded with no length shows none. */

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FloorCanvas } from '@/components/map/FloorCanvas';
+import { LocateButton } from '@/components/position/LocateButton';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { paths } from '@/constants/paths';
+import { useDot } from '@/hooks/useDot';
+import type { RouteMapView } from '@/hooks/useRouteView';
+import { corner, elevation } from '@/theme/tokens';
+
+import { FloorStrip, STRIP_INSETS } from './FloorStrip';
+
+/** The button shares a row with the zoom buttons, even on the narrowest phone. */
+const HELP_TEXT_SCALE = 1.1;
+
+function HelpButton({ view }: { view: RouteMapView }): ReactElement {
+  const { t } = useTranslation();
+  const help = view.browsing
+    ? { label: t('journey.guidance.recentre'), onPress: view.showStep }
+    : {
+        label: t('journey.guidance.lost'),
+        onPress: () => router.navigate(paths.pickEndpoint('lost')),
+      };
+  return (
+    <ActionButton
+      compact
+      {...help}
+      look={view.browsing ? 'solid' : 'outline'}
+      maxTextScale={HELP_TEXT_SCALE}
+      style={styles.help}
+    />
+  );
+}
+
+export const RouteMap = memo(function RouteMap({ view }: { view: RouteMapView }): ReactElement {
+  const { floorId, cue, stops } = view;
+  const underWay = view.line.currentIndex >= 0;
+  return (
+    <>
+      <FloorCanvas
+        floorId={floorId}
+        route={view.line}
+        selectedSpaceId={view.destinationId}
+        pin={cue && { floorId, point: cue.point }}
+        dot={useDot()}
+        focus={view.focus}
+        insets={STRIP_INSETS}
+        onBrowse={view.release}
+        leading={() => underWay && <HelpButton view={view} />}
+        trailing={underWay && <LocateButton floorId={floorId} onLocated={view.showDot} />}
+      />
+      {stops.length > 0 && <FloorStrip stops={stops} shown={view.stop} onShow={view.showStop} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  help: { borderRadius: corner.sheet, borderWidth: 0, ...elevation.low },
+});
