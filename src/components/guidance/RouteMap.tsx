@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FloorCanvas } from '@/components/map/FloorCanvas';
 import { LocateButton } from '@/components/position/LocateButton';
@@ -9,17 +9,19 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { paths } from '@/constants/paths';
 import { useDot } from '@/hooks/useDot';
 import type { RouteMapView } from '@/hooks/useRouteView';
-import { corner, elevation } from '@/theme/tokens';
+import { corner, elevation, gap } from '@/theme/tokens';
 
 import { FloorStrip, STRIP_INSETS } from './FloorStrip';
+import { CHROME_TEXT_SCALE } from './textScale';
 
-/** The button shares a row with the zoom buttons, even on the narrowest phone. */
-const HELP_TEXT_SCALE = 1.1;
+/** What the map's own buttons take of its width, when they lie in a row. */
+const TOOLS_WIDTH = 212;
 
 function HelpButton({ view }: { view: RouteMapView }): ReactElement {
   const { t } = useTranslation();
+  const maxWidth = useWindowDimensions().width - TOOLS_WIDTH;
   const help = view.browsing
-    ? { label: t('journey.guidance.recentre'), onPress: view.showStep }
+    ? { label: t('journey.guidance.backToStep'), onPress: view.showStep }
     : {
         label: t('journey.guidance.lost'),
         onPress: () => router.navigate(paths.pickEndpoint('lost')),
@@ -29,8 +31,8 @@ function HelpButton({ view }: { view: RouteMapView }): ReactElement {
       compact
       {...help}
       look={view.browsing ? 'solid' : 'outline'}
-      maxTextScale={HELP_TEXT_SCALE}
-      style={styles.help}
+      maxTextScale={CHROME_TEXT_SCALE}
+      style={[styles.help, { maxWidth }]}
     />
   );
 }
@@ -58,5 +60,11 @@ export const RouteMap = memo(function RouteMap({ view }: { view: RouteMapView })
 });
 
 const styles = StyleSheet.create({
-  help: { borderRadius: corner.sheet, borderWidth: 0, ...elevation.low },
+  help: {
+    borderRadius: corner.sheet,
+    borderWidth: 0,
+    minWidth: 84,
+    paddingHorizontal: gap.xs,
+    ...elevation.low,
+  },
 });

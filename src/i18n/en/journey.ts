@@ -75,7 +75,7 @@ export const journey = {
     hide: 'Hide',
     allSteps: 'All steps',
     hideSteps: 'Hide steps',
-    recentre: 'Recentre',
+    backToStep: 'Back to step',
     now: 'Now',
     more: 'Read on',
     floors: 'Floors on this route',
