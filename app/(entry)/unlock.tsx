@@ -26,7 +26,7 @@ export default function UnlockScreen(): ReactElement {
 function UnlockForm({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const { submit, busy, refusal, clearRefusal, lockedUntil } = useSignIn(venueId);
+  const { submit, busy, refusal, clearRefusal, lockedUntil, ended } = useSignIn(venueId);
   const { listings, current } = useVenueDirectory();
   const listing = listings.find(({ id }) => id === venueId);
   const stacked = useNavigation().canGoBack();
@@ -44,7 +44,7 @@ function UnlockForm({ venueId }: { venueId: string }): ReactElement {
         </>
       ) : (
         <>
-          <Txt colour="inkSoft">{t('venues.unlock.intro')}</Txt>
+          <Txt colour="inkSoft">{t(ended ? 'venues.unlock.ended' : 'venues.unlock.intro')}</Txt>
           <CodeField
             value={code}
             error={refusal && t(`venues.unlock.refusal.${refusal}`, CODE_LENGTH)}

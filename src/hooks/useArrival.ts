@@ -14,6 +14,8 @@ import { recordUsage } from '@/stores/usageStore';
 import { centreOnPoint, centreOnSpace } from '@/stores/venueStore';
 import type { VenueMap } from '@/types/venue';
 
+import type { Freshness } from './useVenueLoad';
+
 function missingPart(map: VenueMap, link: VenueLink): 'placeGone' | 'startGone' | null {
   if (link.kind === 'location') return null;
   if (link.kind !== 'route') return spacesById(map).has(link.spaceId) ? null : 'placeGone';
@@ -21,9 +23,9 @@ function missingPart(map: VenueMap, link: VenueLink): 'placeGone' | 'startGone' 
   return link.from && !endpointExists(map, link.from) ? 'startGone' : null;
 }
 
-function follow(map: VenueMap, link: VenueLink): void {
+function follow(map: VenueMap, link: VenueLink, confirmed: boolean): void {
   const missing = missingPart(map, link);
-  if (missing) notify(translator.t(`venues.link.${missing}`));
+  if (missing) notify(translator.t(`venues.link.${confirmed ? missing : 'notInCopy'}`));
   if (link.kind === 'location' || missing === 'placeGone') return;
   if (link.kind === 'route') {
     setJourney(link.locationId, missing ? { ...link, from: null } : link);
@@ -40,7 +42,7 @@ function follow(map: VenueMap, link: VenueLink): void {
 }
 
 /** What happens once the guard has let the visitor into a location. */
-export function useArrival(map: VenueMap, link: VenueLink | null, checking: boolean): void {
+export function useArrival(map: VenueMap, link: VenueLink | null, freshness: Freshness): void {
   const { id } = map.location;
   useEffect(() => {
     if (usePreferencesStore.getState().lastLocationId !== id) {
@@ -53,8 +55,8 @@ export function useArrival(map: VenueMap, link: VenueLink | null, checking: bool
   const followed = useRef(false);
   useEffect(() => {
     // The link may be newer than the copy, so nothing is called gone while the server is asked.
-    if (!link || followed.current || (checking && missingPart(map, link))) return;
+    if (!link || followed.current || (freshness === 'checking' && missingPart(map, link))) return;
     followed.current = true;
-    follow(map, link);
-  }, [map, link, checking]);
+    follow(map, link, freshness === 'confirmed');
+  }, [map, link, freshness]);
 }

@@ -2,7 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Refusal } from '@/services/accessService';
-import { dropEndedLocks, noteRestricted, signIn, useAccessStore } from '@/stores/accessStore';
+import {
+  dropEndedLocks,
+  noteRestricted,
+  signIn,
+  useAccessStore,
+  useSessionStore,
+} from '@/stores/accessStore';
 
 import { enterVenue } from './entering';
 
@@ -13,6 +19,8 @@ interface SignIn {
   clearRefusal: () => void;
   /** Epoch milliseconds, while the form is locked. */
   lockedUntil: number | undefined;
+  /** The user is here because their session expired or was refused. */
+  ended: boolean;
 }
 
 export function useSignIn(locationId: string): SignIn {
@@ -46,5 +54,6 @@ export function useSignIn(locationId: string): SignIn {
       if (!isPending) reset();
     },
     lockedUntil,
+    ended: useSessionStore(({ lostIds }) => lostIds.includes(locationId)),
   };
 }

@@ -6,6 +6,7 @@ import { queryKeys, refetchInterval } from '@/lib/queries';
 import { listCopies } from '@/services/snapshotService';
 import { sampleVenue } from '@/services/venueSample';
 import { fetchListings } from '@/services/venueService';
+import { checkCopiesAgainst } from '@/stores/venueQueries';
 import type { VenueListing } from '@/types/venue';
 
 import { useOnline } from './useOnline';
@@ -27,8 +28,12 @@ export function useVenueDirectory(): VenueDirectory {
   const kept = useQuery({ queryKey: queryKeys.copies, queryFn: listCopies, gcTime: 0 });
   const served = useQuery({
     queryKey: queryKeys.listings,
-    queryFn: async ({ signal }): Promise<VenueListing[]> =>
-      hasServer ? valueOf(await fetchListings(signal)) : [sampleVenue().location],
+    queryFn: async ({ signal }): Promise<VenueListing[]> => {
+      if (!hasServer) return [sampleVenue().location];
+      const listings = valueOf(await fetchListings(signal));
+      void checkCopiesAgainst(listings).then(() => kept.refetch());
+      return listings;
+    },
     initialData: NONE,
     refetchInterval,
   });

@@ -6,10 +6,13 @@ import { refetchInterval } from '@/lib/queries';
 import { heldMap, liveMap, liveNews } from '@/stores/venueQueries';
 import type { VenueMap } from '@/types/venue';
 
+/** Whether the server has said that the map on show is its latest. */
+export type Freshness = 'checking' | 'confirmed' | 'unconfirmed';
+
 export type VenueLoad =
   | { state: 'reading' | 'downloading' }
   | { state: 'failed'; failure: FailureKind }
-  | { state: 'ready'; map: VenueMap; checking: boolean };
+  | { state: 'ready'; map: VenueMap; freshness: Freshness };
 
 /** Opens a location from its copy at once, and keeps it current for as long as it stays open. */
 export function useVenueLoad(locationId: string): VenueLoad {
@@ -21,7 +24,8 @@ export function useVenueLoad(locationId: string): VenueLoad {
   });
   useQuery({ ...liveNews(locationId), refetchInterval, enabled: !!copy, notifyOnChangeProps: [] });
 
-  if (copy) return { state: 'ready', map: copy.map, checking: isFetching };
+  const freshness = isFetching ? 'checking' : error ? 'unconfirmed' : 'confirmed';
+  if (copy) return { state: 'ready', map: copy.map, freshness };
   if (error && !isFetching) return { state: 'failed', failure: failureKind(error) };
   return { state: isPending || !hasServer ? 'reading' : 'downloading' };
 }

@@ -35,23 +35,31 @@ export async function send(request: Request, caller: Caller): Promise<unknown> {
   return data;
 }
 
+/** A list on its way in. Reading it again after a failure carries on from `last`. */
+export interface Reading<Item> {
+  wanted: number;
+  items: Item[];
+  last?: Row;
+}
+
 /**
  * Reads pages until `wanted` rows have come or a page is empty. A short page proves nothing, since
  * the server silently caps each answer at a size of its own.
  */
-export async function readPages(
+export async function readPages<Item>(
   pageAfter: (last: Row | undefined) => Request,
-  wanted: number,
+  reading: Reading<Item>,
   caller: Caller,
-  onPage?: (rows: number) => void,
-): Promise<Row[]> {
-  const rows: Row[] = [];
-  while (rows.length < wanted) {
-    const page = await send(pageAfter(rows.at(-1)), caller);
+  readPage: (rows: Row[]) => Item[],
+): Promise<Item[]> {
+  while (reading.items.length < reading.wanted) {
+    const page = await send(pageAfter(reading.last), caller);
+    // Once called off, it must not add to a list that a later try may be reading into.
+    if (caller.signal?.aborted) throw new Failure('unreachable');
     if (!Array.isArray(page)) throw new Failure('server');
     if (page.length === 0) break;
-    for (const row of page as Row[]) rows.push(row);
-    onPage?.(page.length);
+    reading.items.push(...readPage(page));
+    reading.last = page.at(-1);
   }
-  return rows;
+  return reading.items;
 }

@@ -1,39 +1,41 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
-/** Far below the 2 MB that Android can read from one row, and quick enough not to stall a tap. */
-const SLICE_BYTES = 128 * 1024;
+/** Half a frame. */
+const WORK_MS = 8;
 
 const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-/** JSON, deflated in slices that each become one piece of ASCII text. */
-export async function squeeze(value: unknown): Promise<string[]> {
-  const bytes = strToU8(JSON.stringify(value));
-  const pieces: string[] = [];
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+/** ASCII needs no UTF-8 decoder, which on phones is slow JavaScript. */
+const asciiJson = (value: unknown): string =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
+/** One line of deflated JSON for each value. It pauses between values, so touches get through. */
+export async function squeeze(values: Iterable<unknown>): Promise<string> {
+  const lines: string[] = [];
+  let pauseAt = 0;
+  for (const value of values) {
+    lines.push(fromByteArray(deflateSync(strToU8(asciiJson(value), true), { level: 3 })));
+    if (performance.now() < pauseAt) continue;
     await letScreenDraw();
-    const slice = bytes.subarray(start, start + SLICE_BYTES);
-    pieces.push(fromByteArray(deflateSync(slice, { level: 3 })));
+    pauseAt = performance.now() + WORK_MS;
   }
-  return pieces;
+  return lines.join('\n');
 }
 
-export function unsqueeze(pieces: string[]): unknown {
-  const bytes = new Uint8Array(pieces.length * SLICE_BYTES);
-  let length = 0;
-  for (const piece of pieces) {
-    length += inflateSync(toByteArray(piece), { out: bytes.subarray(length) }).length;
-  }
-  return JSON.parse(strFromU8(bytes.subarray(0, length)));
+/** A reader for each value, so that only those needed are inflated. */
+export function unsqueeze(text: string): (() => unknown)[] {
+  return text
+    .split('\n')
+    .map((line) => () => JSON.parse(strFromU8(inflateSync(toByteArray(line)), true)));
 }
 
 /** FNV-1a. Damaged deflate data can still inflate to well-formed JSON with wrong numbers in it. */
-export function checksum(pieces: string[]): number {
+export function checksum(text: string): number {
   let hash = 0x811c9dc5;
-  for (const piece of pieces) {
-    for (let at = 0; at < piece.length; at++) {
-      hash = Math.imul(hash ^ piece.charCodeAt(at), 0x01000193);
-    }
-  }
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
   return hash;
 }

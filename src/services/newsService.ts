@@ -1,6 +1,6 @@
 import { VENUE_LIMITS } from '@/constants/limits';
 import { readNews } from '@/features/venue-file/readVenue';
-import type { Caller } from '@/lib/database';
+import type { Caller, Row } from '@/lib/database';
 import { attempt, Failure, valueOf } from '@/lib/failures';
 import type { Outcome } from '@/types/outcome';
 import type { NewsItem } from '@/types/venue';
@@ -21,7 +21,8 @@ export function fetchNews(
 ): Promise<Outcome<LiveNews, Failure>> {
   return attempt(async () => {
     if (counts.newsItems > VENUE_LIMITS.newsItems) throw new Failure('tooLarge');
-    const rows = await readList('newsItems', location.id, counts.newsItems, caller);
+    const reading = { wanted: counts.newsItems, items: [] };
+    const rows = await readList<Row>('newsItems', location.id, reading, caller, (page) => page);
     if (rows.length !== counts.newsItems) {
       const since = valueOf(await fetchStatus(location.id, caller));
       if (rows.length !== since.counts.newsItems) throw new Failure('server');

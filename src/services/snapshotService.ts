@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { packMap, unpackMap, type PackedMap } from '@/features/offline-copy/packMap';
+import { runsOf } from '@/features/offline-copy/columns';
+import { packMap, unpackMap } from '@/features/offline-copy/packMap';
 import { createQueue } from '@/lib/queue';
-import { checksum, squeeze, unsqueeze } from '@/lib/squeeze';
+import { squeeze, unsqueeze } from '@/lib/squeeze';
 import type { NewsItem, VenueListing, VenueMap } from '@/types/venue';
 
 import * as shelf from './snapshotShelf';
 
 /** Under half of a browser's 5 MB, because a copy and its replacement lie side by side. */
 const MAX_COPY_LENGTH = 2_400_000;
+const NEWS_PER_SLICE = 50;
 
 export interface MapCopy {
   map: VenueMap;
@@ -36,10 +38,7 @@ async function replacing(write: () => Promise<void>): Promise<true> {
   return true;
 }
 
-const fits = (pieces: string[]): boolean =>
-  pieces.reduce((length, piece) => length + piece.length, 0) <= MAX_COPY_LENGTH;
-
-/** The locations that open offline, most recently used first. */
+/** The locations that open offline. */
 export function listCopies(): Promise<VenueListing[]> {
   return onShelf([], async () => (await shelf.readRecords()).map(({ listing }) => listing));
 }
@@ -48,13 +47,13 @@ export function readMapCopy(locationId: string): Promise<MapCopy | null> {
   return onShelf(null, async () => {
     const record = await shelf.readRecord(locationId);
     if (!record) return null;
-    const pieces = await shelf.readPart(record.listing, record.map);
-    if (!pieces) {
+    const text = await shelf.readPart(record.listing, record.map);
+    if (text === null) {
       await shelf.removeRecord(locationId);
       return null;
     }
     // It was validated before it was stored, and the checksum shows that it has not changed.
-    const map = unpackMap(unsqueeze(pieces) as PackedMap);
+    const map = unpackMap(unsqueeze(text));
     return { map, revision: record.revision, updatedAt: record.map.updatedAt };
   });
 }
@@ -63,29 +62,31 @@ export function readNewsCopy(locationId: string): Promise<NewsCopy | null> {
   return onShelf(null, async () => {
     const record = await shelf.readRecord(locationId);
     if (!record?.news) return null;
-    const pieces = await shelf.readPart(record.listing, record.news);
-    return pieces && { items: unsqueeze(pieces) as NewsItem[], updatedAt: record.news.updatedAt };
+    const text = await shelf.readPart(record.listing, record.news);
+    if (text === null) return null;
+    const items = unsqueeze(text).flatMap((read) => read() as NewsItem[]);
+    return { items, updatedAt: record.news.updatedAt };
   });
 }
 
 /** False when it could not be kept; an earlier copy then stays as it was. */
-export function keepMap(map: VenueMap, revision: string): Promise<boolean> {
+export function keepMap({ map, revision, updatedAt }: MapCopy): Promise<boolean> {
   return onShelf(false, async () => {
     const listing = map.location;
     const earlier = await shelf.readRecord(listing.id);
     if (earlier?.revision === revision) {
-      await shelf.writeRecord({ ...earlier, map: { ...earlier.map, updatedAt: Date.now() } });
+      await shelf.writeRecord({ ...earlier, map: { ...earlier.map, updatedAt } });
       return true;
     }
-    const pieces = await squeeze(packMap(map));
-    if (!fits(pieces)) return false;
+    const text = await squeeze(packMap(map));
+    if (text.length > MAX_COPY_LENGTH) return false;
     return replacing(async () =>
       shelf.writeRecord({
         formatVersion: 1,
         listing,
         revision,
         usedAt: Date.now(),
-        map: await shelf.writePart(listing, pieces),
+        map: await shelf.writePart(listing, text, updatedAt),
         // Open and restricted chunks lie in different places.
         news: earlier?.listing.restricted === listing.restricted ? earlier.news : null,
       }),
@@ -94,19 +95,19 @@ export function keepMap(map: VenueMap, revision: string): Promise<boolean> {
 }
 
 /** News is kept only beside a map. False when there is one and the news could not be kept. */
-export function keepNews(locationId: string, items: NewsItem[]): Promise<boolean> {
+export function keepNews(locationId: string, { items, updatedAt }: NewsCopy): Promise<boolean> {
   return onShelf(false, async () => {
     const record = await shelf.readRecord(locationId);
     if (!record) return true;
     const { listing, news } = record;
-    const pieces = await squeeze(items);
-    if (!fits(pieces)) return false;
-    if (news?.checksum === checksum(pieces) && (await shelf.readPart(listing, news))) {
-      await shelf.writeRecord({ ...record, news: { ...news, updatedAt: Date.now() } });
+    const text = await squeeze(runsOf(items, NEWS_PER_SLICE));
+    if (text.length > MAX_COPY_LENGTH) return false;
+    if (news && (await shelf.readPart(listing, news)) === text) {
+      await shelf.writeRecord({ ...record, news: { ...news, updatedAt } });
       return true;
     }
     return replacing(async () =>
-      shelf.writeRecord({ ...record, news: await shelf.writePart(listing, pieces) }),
+      shelf.writeRecord({ ...record, news: await shelf.writePart(listing, text, updatedAt) }),
     );
   });
 }

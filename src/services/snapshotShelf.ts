@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod/mini';
 
+import { runsOf } from '@/features/offline-copy/columns';
 import { checksum } from '@/lib/squeeze';
 import { isStorageFull, keysUnder, parseStored, type TextStorage } from '@/lib/storage';
 import { restrictedStorage } from '@/lib/vault';
@@ -14,10 +15,16 @@ import { VENUE_TYPES, type VenueListing } from '@/types/venue';
 
 const RECORD = 'indoor.copy.';
 const CHUNK = 'indoor.chunk.';
+/** Far below the 2 MB that Android can read from one row. */
+const CHUNK_LENGTH = 256 * 1024;
+const MAX_CHUNKS = 100;
+
+/** On phones these are one and the same. */
+const STORAGES = [...new Set([restrictedStorage, AsyncStorage])];
 
 const partSchema = z.object({
   name: z.string(),
-  chunks: z.int(),
+  chunks: z.int().check(z.maximum(MAX_CHUNKS)),
   checksum: z.int(),
   /** When the server last confirmed it. */
   updatedAt: z.int(),
@@ -42,38 +49,47 @@ export type Part = z.infer<typeof partSchema>;
 export type CopyRecord = z.infer<typeof recordSchema>;
 
 const recordKey = (locationId: string): string => RECORD + encodeURIComponent(locationId);
-const chunkPrefix = (part: Part): string => `${CHUNK}${part.name}.`;
-const chunkStorage = ({ restricted }: VenueListing): TextStorage =>
+const chunkKeys = ({ name, chunks }: Part): string[] =>
+  Array.from({ length: chunks }, (_, index) => `${CHUNK}${name}.${index}`);
+const allChunkKeys = ({ map, news }: CopyRecord): string[] =>
+  (news ? [map, news] : [map]).flatMap(chunkKeys);
+const storageFor = ({ restricted }: VenueListing): TextStorage =>
   restricted ? restrictedStorage : AsyncStorage;
 
-async function recordAt(key: string): Promise<CopyRecord | null> {
-  const record = recordSchema.safeParse(parseStored(await AsyncStorage.getItem(key))).data;
+async function recordAt(storage: TextStorage, key: string): Promise<CopyRecord | null> {
+  const record = recordSchema.safeParse(parseStored(await storage.getItem(key))).data;
   return record && recordKey(record.listing.id) === key ? record : null;
 }
 
-export function readRecord(locationId: string): Promise<CopyRecord | null> {
-  return recordAt(recordKey(locationId));
+/** Most recently used first. */
+async function recordsIn(storage: TextStorage): Promise<CopyRecord[]> {
+  const keys = await keysUnder(storage, RECORD);
+  const records = await Promise.all(keys.map((key) => recordAt(storage, key)));
+  return records.filter((record) => record !== null).sort((a, b) => b.usedAt - a.usedAt);
 }
 
-/** Most recently used first. */
+export async function readRecord(locationId: string): Promise<CopyRecord | null> {
+  const key = recordKey(locationId);
+  const records = await Promise.all(STORAGES.map((storage) => recordAt(storage, key)));
+  return records.find(Boolean) ?? null;
+}
+
 export async function readRecords(): Promise<CopyRecord[]> {
-  const records = await Promise.all((await keysUnder(AsyncStorage, RECORD)).map(recordAt));
-  return records.filter((record) => record !== null).sort((a, b) => b.usedAt - a.usedAt);
+  return (await Promise.all(STORAGES.map(recordsIn))).flat();
 }
 
 /** Removes the chunks that no record points at: those replaced, and those of unfinished writes. */
 export async function sweep(): Promise<void> {
-  const parts = (await readRecords()).flatMap(({ map, news }) => (news ? [map, news] : [map]));
-  const wanted = new Set(parts.map(chunkPrefix));
-  for (const storage of new Set([AsyncStorage, restrictedStorage])) {
+  for (const storage of STORAGES) {
+    const wanted = new Set((await recordsIn(storage)).flatMap(allChunkKeys));
     for (const key of await keysUnder(storage, CHUNK)) {
-      if (!wanted.has(key.replace(/\d+$/, ''))) await storage.removeItem(key);
+      if (!wanted.has(key)) await storage.removeItem(key);
     }
   }
 }
 
 export async function removeRecord(locationId: string): Promise<void> {
-  await AsyncStorage.removeItem(recordKey(locationId));
+  for (const storage of STORAGES) await storage.removeItem(recordKey(locationId));
   await sweep();
 }
 
@@ -88,41 +104,40 @@ export async function writeMakingRoom(
     await storage.setItem(key, text);
   } catch (error) {
     if (!isStorageFull(error)) throw error;
-    const oldest = (await readRecords()).findLast(
-      ({ listing }) => listing.id !== sparedId && chunkStorage(listing) === storage,
-    );
+    const oldest = (await recordsIn(storage)).findLast(({ listing }) => listing.id !== sparedId);
     if (!oldest) throw error;
-    await removeRecord(oldest.listing.id);
+    // Not a sweep, which would also take the chunks written so far for the new copy.
+    for (const spare of [recordKey(oldest.listing.id), ...allChunkKeys(oldest)]) {
+      await storage.removeItem(spare);
+    }
     await writeMakingRoom(storage, key, text, sparedId);
   }
 }
 
-export function writeRecord(record: CopyRecord): Promise<void> {
+export async function writeRecord(record: CopyRecord): Promise<void> {
   const { id } = record.listing;
-  const text = JSON.stringify(recordSchema.parse(record));
-  return writeMakingRoom(AsyncStorage, recordKey(id), text, id);
+  const storage = storageFor(record.listing);
+  await writeMakingRoom(storage, recordKey(id), JSON.stringify(recordSchema.parse(record)), id);
+  // A location that became open or restricted has moved.
+  for (const other of STORAGES) if (other !== storage) await other.removeItem(recordKey(id));
 }
 
-export async function writePart(listing: VenueListing, pieces: string[]): Promise<Part> {
-  const part = {
-    name: randomUUID(),
-    chunks: pieces.length,
-    checksum: checksum(pieces),
-    updatedAt: Date.now(),
-  };
-  for (const [index, piece] of pieces.entries()) {
-    await writeMakingRoom(chunkStorage(listing), chunkPrefix(part) + index, piece, listing.id);
+export async function writePart(
+  listing: VenueListing,
+  text: string,
+  updatedAt: number,
+): Promise<Part> {
+  const chunks = runsOf(text, CHUNK_LENGTH);
+  const part = { name: randomUUID(), chunks: chunks.length, checksum: checksum(text), updatedAt };
+  for (const [index, key] of chunkKeys(part).entries()) {
+    await writeMakingRoom(storageFor(listing), key, chunks[index]!, listing.id);
   }
   return part;
 }
 
-/** Null when a chunk is missing or changed. */
-export async function readPart(listing: VenueListing, part: Part): Promise<string[] | null> {
-  const pieces: string[] = [];
-  while (pieces.length < part.chunks) {
-    const piece = await chunkStorage(listing).getItem(chunkPrefix(part) + pieces.length);
-    if (piece === null) return null;
-    pieces.push(piece);
-  }
-  return checksum(pieces) === part.checksum ? pieces : null;
+/** Null when a chunk is missing, changed or unreadable. */
+export async function readPart(listing: VenueListing, part: Part): Promise<string | null> {
+  const reads = chunkKeys(part).map((key) => storageFor(listing).getItem(key));
+  const text = (await Promise.all(reads).catch(() => [])).join('');
+  return checksum(text) === part.checksum ? text : null;
 }

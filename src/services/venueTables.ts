@@ -1,5 +1,5 @@
 import { backend } from '@/lib/backend';
-import { readPages, type Caller, type Row } from '@/lib/database';
+import { readPages, type Caller, type Reading, type Row } from '@/lib/database';
 
 /** Where each list of a location lives. Columns are renamed to the venue file's fields. */
 export const TABLES = {
@@ -42,14 +42,15 @@ export const TABLES = {
 };
 
 export type ListName = keyof typeof TABLES;
+export const LISTS = Object.keys(TABLES) as ListName[];
 
-export function readList(
+export function readList<Item>(
   list: ListName,
   locationId: string,
-  wanted: number,
+  reading: Reading<Item>,
   caller: Caller,
-  onPage?: (rows: number) => void,
-): Promise<Row[]> {
+  readPage: (rows: Row[]) => Item[],
+): Promise<Item[]> {
   const { table, columns, pageRows } = TABLES[list];
   return readPages(
     (last) =>
@@ -60,8 +61,8 @@ export function readList(
         .gt('ordinal', last?.ordinal ?? 0)
         .order('ordinal')
         .limit(pageRows),
-    wanted,
+    reading,
     caller,
-    onPage,
+    readPage,
   );
 }

@@ -26,16 +26,25 @@ export const useAccessStore = createDeviceStore<z.infer<typeof schema>>('access'
   locks: [],
 }));
 
-export const useSessionStore = create<{ sessions: Session[] }>(() => ({ sessions: [] }));
+interface Sessions {
+  sessions: Session[];
+  /** Locations whose session expired or was refused, so that sign-in can say why it is back. */
+  lostIds: string[];
+}
+
+export const useSessionStore = create<Sessions>(() => ({ sessions: [], lostIds: [] }));
 
 const elsewhere = <T extends { locationId: string }>(rows: T[], locationId: string): T[] =>
   rows.filter((row) => row.locationId !== locationId);
 
 function setSession(locationId: string, session: Session | null): void {
-  const before = useSessionStore.getState().sessions;
+  const { sessions: before, lostIds } = useSessionStore.getState();
   const sessions = elsewhere(before, locationId).concat(session ?? []);
   if (!session && sessions.length === before.length) return;
-  useSessionStore.setState({ sessions });
+  useSessionStore.setState({
+    sessions,
+    lostIds: lostIds.filter((id) => id !== session?.locationId),
+  });
   writeSessions(useAccessStore.getState().deviceId, sessions).catch(reportUnsaved);
 }
 
@@ -68,22 +77,33 @@ export function endAccess(locationId: string): void {
   setSession(locationId, null);
 }
 
+/** Ends access that the user did not give up. */
+export function loseAccess(locationId: string): void {
+  const { sessions, lostIds } = useSessionStore.getState();
+  if (sessions.some((session) => session.locationId === locationId)) {
+    useSessionStore.setState({ lostIds: [...lostIds, locationId] });
+  }
+  endAccess(locationId);
+}
+
 export function endExpiredSessions(): void {
   const expired = useSessionStore.getState().sessions.filter(hasExpired);
-  for (const { locationId } of expired) endAccess(locationId);
+  for (const { locationId } of expired) loseAccess(locationId);
 }
 
 /** Reads the sessions at launch, and clears up after those that ended while the app was closed. */
 export async function restoreSessions(): Promise<void> {
   const { deviceId, restrictedIds } = useAccessStore.getState();
   const [sessions, copies] = await Promise.all([
-    readSessions(deviceId).catch(() => []),
+    readSessions(deviceId).catch(() => null),
     listCopies(),
   ]);
-  useSessionStore.setState({ sessions });
+  useSessionStore.setState({ sessions: sessions ?? [] });
   const copyIds = copies.filter(({ restricted }) => restricted).map(({ id }) => id);
   for (const locationId of new Set([...restrictedIds, ...copyIds])) {
-    if (!tokenFor(locationId)) endAccess(locationId);
+    // A keychain that cannot be read now may still hold the session: shut the copy, but keep it.
+    if (!sessions) noteRestricted(locationId, true);
+    else if (!tokenFor(locationId)) loseAccess(locationId);
   }
 }
 

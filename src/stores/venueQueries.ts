@@ -7,15 +7,16 @@ import { create } from 'zustand';
 
 import { translator } from '@/i18n/translator';
 import { hasServer } from '@/lib/backend';
-import { Failure, valueOf } from '@/lib/failures';
+import { Failure, failureKind, valueOf } from '@/lib/failures';
 import { queries, queryKeys } from '@/lib/queries';
+import { downloadMap, type Download } from '@/services/mapDownload';
 import { fetchNews, type LiveNews } from '@/services/newsService';
 import * as copies from '@/services/snapshotService';
 import { sampleNews, sampleVenue } from '@/services/venueSample';
-import { downloadMap, fetchStatus, type VenueStatus } from '@/services/venueService';
-import type { VenueMap } from '@/types/venue';
+import { fetchStatus, type VenueStatus } from '@/services/venueService';
+import type { VenueListing, VenueMap } from '@/types/venue';
 
-import { endAccess, forgetContent, noteRestricted, tokenFor } from './accessStore';
+import { forgetContent, loseAccess, noteRestricted, tokenFor } from './accessStore';
 import { notify } from './noticeStore';
 
 export const useDownloadStore = create(() => ({ percent: 0 }));
@@ -50,12 +51,27 @@ function checkStatus(locationId: string): Promise<VenueStatus> {
 
 /** The user has been told of these, and packing them again at each check would be in vain. */
 const unkept = new WeakSet<VenueMap>();
+const toldOfUnkeptNews = new Set<string>();
 
 /** Also brings back a copy that was evicted while its map stayed in memory. */
-async function ensureKept({ map, revision }: copies.MapCopy): Promise<void> {
-  if (unkept.has(map) || (await copies.keepMap(map, revision))) return;
-  unkept.add(map);
+async function ensureKept(copy: copies.MapCopy): Promise<void> {
+  if (unkept.has(copy.map) || (await copies.keepMap(copy))) return;
+  unkept.add(copy.map);
   notify(translator.t('venues.mapNotKept'));
+}
+
+/** The pages of a download that failed stay in memory for a while, and the next try carries on. */
+async function download(status: VenueStatus, signal: AbortSignal): Promise<copies.MapCopy> {
+  const { id } = status.location;
+  const queryKey = queryKeys.venue(id, 'held', 'pages');
+  const soFar = queries.setQueryData<Download>(queryKey, (earlier = {}) => earlier)!;
+  const copy = valueOf(
+    await downloadMap(status, soFar, { token: tokenFor(id), signal }, (fraction) =>
+      useDownloadStore.setState({ percent: Math.round(fraction * 100) }),
+    ),
+  );
+  queries.removeQueries({ queryKey });
+  return copy;
 }
 
 async function renewMap(locationId: string, signal: AbortSignal): Promise<null> {
@@ -67,12 +83,10 @@ async function renewMap(locationId: string, signal: AbortSignal): Promise<null> 
   ]);
   if (signal.aborted) return null;
 
-  const showProgress = (fraction: number): void =>
-    useDownloadStore.setState({ percent: Math.round(fraction * 100) });
   const current =
     held?.revision === status.revision
       ? { ...held, updatedAt: Date.now() }
-      : valueOf(await downloadMap(status, { token: tokenFor(locationId), signal }, showProgress));
+      : await download(status, signal);
   if (signal.aborted) return null;
 
   noteRestricted(locationId, current.map.location.restricted);
@@ -85,9 +99,12 @@ async function renewNews(locationId: string, signal: AbortSignal): Promise<LiveN
   const caller = { token: tokenFor(locationId), signal };
   const { items, ids } = valueOf(await fetchNews(await checkStatus(locationId), caller));
   if (signal.aborted) return null;
-  hold(heldNews(locationId), { items, updatedAt: Date.now() });
-  void copies.keepNews(locationId, items).then((kept) => {
-    if (!kept) notify(translator.t('venues.newsNotKept'));
+  const copy = { items, updatedAt: Date.now() };
+  hold(heldNews(locationId), copy);
+  void copies.keepNews(locationId, copy).then((kept) => {
+    if (kept || toldOfUnkeptNews.has(locationId)) return;
+    toldOfUnkeptNews.add(locationId);
+    notify(translator.t('venues.newsNotKept'));
   });
   return ids;
 }
@@ -105,13 +122,25 @@ async function openSampleNews(locationId: string): Promise<LiveNews['ids']> {
   return ids;
 }
 
-function actOnRefusal(locationId: string, { kind }: Failure): void {
-  if (kind === 'denied') endAccess(locationId);
+function actOnRefusal(locationId: string, error: unknown): void {
+  const kind = failureKind(error);
+  if (kind === 'denied') loseAccess(locationId);
   if (kind !== 'gone' || !hasServer) return;
   hold(heldMap(locationId), null);
   hold(heldNews(locationId), null);
   forgetContent(locationId);
   noteRestricted(locationId, false);
+}
+
+/**
+ * The picker's list hints that a kept location was deleted or restricted, which would otherwise go
+ * unnoticed until it is opened. Only the status call's answer removes a copy.
+ */
+export async function checkCopiesAgainst(listings: VenueListing[]): Promise<void> {
+  for (const { id, restricted } of await copies.listCopies()) {
+    if (listings.some((row) => row.id === id && row.restricted === restricted)) continue;
+    await checkStatus(id).catch((error: unknown) => actOnRefusal(id, error));
+  }
 }
 
 function live<T>(
@@ -122,7 +151,7 @@ function live<T>(
     queryKey: queryKeys.venue(locationId, 'live', name),
     queryFn: ({ signal }) =>
       renew(locationId, signal).catch((error: unknown) => {
-        if (error instanceof Failure && !signal.aborted) actOnRefusal(locationId, error);
+        if (!signal.aborted) actOnRefusal(locationId, error);
         throw error;
       }),
     // A query with no data forgets its error while it tries again, and the badge would blink.

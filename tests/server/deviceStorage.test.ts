@@ -13,14 +13,15 @@ const heavyVenue = (id, megabytes) =>
     spaces: [{ name: randomBytes(megabytes * 750_000).toString('base64') }],
   });
 
+const keep = (app, map, revision = 'r') => app.keepMap({ map, revision, updatedAt: Date.now() });
 const keptIds = async (app) => (await app.listCopies()).map(({ id }) => id).sort();
 
 describe('offline copies', () => {
   test('a campus of 20,000 spaces is kept, replaced and read back', async () => {
     const campus = generateCampus({ spaces: 20_000, seed: 1 });
     const app = await launch();
-    expect(await app.keepMap(campus, 'first')).toBe(true);
-    expect(await app.keepMap(campus, 'second')).toBe(true);
+    expect(await keep(app, campus, 'first')).toBe(true);
+    expect(await keep(app, campus, 'second')).toBe(true);
     const { map, revision } = await (await app.restart()).readMapCopy(campus.location.id);
     expect(revision).toBe('second');
     expect(map.spaces).toHaveLength(campus.spaces.length);
@@ -29,17 +30,17 @@ describe('offline copies', () => {
 
   test('the least recently used location makes room', async () => {
     const app = await launch();
-    for (const id of ['a', 'b', 'c']) await app.keepMap(heavyVenue(id, 1.4), 'r');
+    for (const id of ['a', 'b', 'c']) await keep(app, heavyVenue(id, 1.4));
     await app.touchCopy('a');
-    expect(await app.keepMap(heavyVenue('d', 2.2), 'r')).toBe(true);
+    expect(await keep(app, heavyVenue('d', 2.2))).toBe(true);
     expect(await keptIds(app)).toEqual(['a', 'c', 'd']);
     expect((await app.readMapCopy('d')).map.spaces[0].name).toHaveLength(2_200_000);
   });
 
   test('a location that could never fit evicts nothing', async () => {
     const app = await launch();
-    await app.keepMap(heavyVenue('small', 0.1), 'r');
-    expect(await app.keepMap(heavyVenue('huge', 6), 'r')).toBe(false);
+    await keep(app, heavyVenue('small', 0.1));
+    expect(await keep(app, heavyVenue('huge', 6))).toBe(false);
     expect(await keptIds(app)).toEqual(['small']);
   });
 

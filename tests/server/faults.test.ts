@@ -45,6 +45,34 @@ test('a connection cut at any page loses nothing', async () => {
   }
 });
 
+describe('a download that was cut', () => {
+  async function cutAtSecondEdgePage(locationId) {
+    const app = await launch();
+    let edgePages = 0;
+    app.network = ({ name, pass }) =>
+      name === 'graph_edges' && ++edgePages === 2 ? Promise.reject(new TypeError('Cut')) : pass();
+    expect(await app.contact(locationId)).toBe('unreachable');
+    app.requests.length = 0;
+    return app;
+  }
+
+  test('carries on from the page where it stopped', async () => {
+    const app = await cutAtSecondEdgePage(id);
+    expect(await app.contact(id)).toBeNull();
+    expect(app.requests.filter(({ name }) => name === 'graph_edges')).toHaveLength(2);
+    expect((await app.shown(id)).map.graphEdges).toEqual(oldContent.map.graphEdges);
+  });
+
+  test('keeps no page from before a later publish', async () => {
+    const cutId = await publishCorridor({ nodes: 1100 });
+    const app = await cutAtSecondEdgePage(cutId);
+    await publishCorridor({ nodes: 2001 }, cutId);
+    expect(await app.contact(cutId)).toBeNull();
+    const lengths = (await app.shown(cutId)).map.graphEdges.map(({ lengthM }) => lengthM);
+    expect(lengths).toEqual(Array(2000).fill(0.02));
+  });
+});
+
 test('a request that hangs is given up after 10 s, once, and loses nothing', async () => {
   const app = await before.restart();
   await app.shown(id);

@@ -1,3 +1,4 @@
+import { VENUE_LIMITS } from '@/constants/limits';
 import { readVenue } from '@/features/venue-file/readVenue';
 
 import campus from '../../assets/sample/campus.json';
@@ -57,14 +58,34 @@ test('a malformed profile or news row costs only itself', async () => {
   expect(news.map(({ title }) => title)).toEqual(['Sound']);
 });
 
-test('a location past a limit is refused before any of it is downloaded', async () => {
+test.each(['spaces', 'graphNodes', 'graphEdges'])(
+  'one too many %s is refused at once',
+  async (list) => {
+    const app = await launch();
+    app.network = async ({ pass }) => {
+      const status = await (await pass()).json();
+      return Response.json({
+        ...status,
+        counts: { ...status.counts, [list]: VENUE_LIMITS[list] + 1 },
+      });
+    };
+    expect(await app.contact('sample-campus')).toBe('tooLarge');
+    expect(app.requests).toHaveLength(1);
+  },
+);
+
+test.each([
+  ['a malformed edge', { kind: 'teleport' }],
+  ['an edge to nowhere', { to: 'missing' }],
+])('a map with %s is refused', async (_, fault) => {
+  const id = await publishCorridor();
   const app = await launch();
-  app.network = async ({ pass }) => {
-    const status = await (await pass()).json();
-    return Response.json({ ...status, counts: { ...status.counts, spaces: 1_000_000 } });
-  };
-  expect(await app.contact('sample-campus')).toBe('tooLarge');
-  expect(app.requests).toHaveLength(1);
+  app.network = async ({ name, pass }) =>
+    name === 'graph_edges'
+      ? Response.json((await (await pass()).json()).map((row) => ({ ...row, ...fault })))
+      : pass();
+  expect(await app.contact(id)).toBe('invalid');
+  expect(await app.listCopies()).toEqual([]);
 });
 
 describe('a location that was loaded before', () => {
@@ -111,6 +132,20 @@ describe('a location that was loaded before', () => {
     expect(await app.contact(id)).toBe('gone');
     expect(await app.shown(id)).toEqual({ map: null, news: null });
     expect(app.storage.keys('indoor.c')).toEqual([]);
+  });
+
+  test.each([
+    ['is deleted', () => removeVenue(id)],
+    ['becomes restricted', () => publishCorridor({ restricted: true }, id)],
+  ])('leaves the device unopened when the picker learns that it %s', async (_, change) => {
+    await change();
+    await app.checkCopiesAgainst((await app.fetchListings()).value);
+    expect(await app.listCopies()).toEqual([]);
+  });
+
+  test("stays when it is missing from the picker's list but not gone", async () => {
+    await app.checkCopiesAgainst([]);
+    expect(await app.listCopies()).toHaveLength(1);
   });
 
   test('needs sign-in on the next contact after it becomes restricted', async () => {

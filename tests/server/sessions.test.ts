@@ -146,6 +146,15 @@ describe('once signed in', () => {
     expect((await (await app.restart()).shown(id)).map.spaces).toHaveLength(2);
   });
 
+  test('a keychain that cannot be read shuts the location, and removes nothing', async () => {
+    const locked = new Map([['indoor.session.0', new Error('User interaction is not allowed')]]);
+    const early = await launch(new LimitedStorage(app.storage.rows), locked);
+    await early.settle();
+    expect(early.tokenFor(id)).toBeUndefined();
+    expect(early.useAccessStore.getState().restrictedIds).toEqual([id]);
+    expect(early.storage.rows).toEqual(app.storage.rows);
+  });
+
   test('a fresh install drops the sessions that the keychain kept', async () => {
     const reinstalled = await launch(new LimitedStorage(), app.keychain);
     expect(reinstalled.tokenFor(id)).toBeUndefined();

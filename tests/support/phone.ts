@@ -24,8 +24,11 @@ export async function launch(storage = new LimitedStorage(), keychain = new Map(
   keychain.forEach((text, key) => entries.set(key, text));
 
   const { queries } = require('@/lib/queries');
-  const { heldMap, heldNews, liveMap, liveNews } = require('@/stores/venueQueries');
+  // The timers that free unused queries would keep Jest running.
+  queries.setQueryDefaults([], { gcTime: Infinity });
+  const { heldMap, heldNews, liveMap, liveNews, ...others } = require('@/stores/venueQueries');
   const app = {
+    ...others,
     ...require('@/services/snapshotService'),
     ...require('@/services/venueService'),
     ...require('@/stores/accessStore'),

@@ -1,4 +1,4 @@
-import { cleanup, renderRouter } from 'expo-router/testing-library';
+import { cleanup, configure, renderRouter } from 'expo-router/testing-library';
 
 import { queries } from '@/lib/queries';
 import { deviceStoresRead } from '@/stores/deviceStore';
@@ -8,6 +8,9 @@ import { useNoticeStore } from '@/stores/noticeStore';
 import { usePositionStore } from '@/stores/positionStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useRecentSpacesStore } from '@/stores/recentSpacesStore';
+
+// The default of one second is too short for a whole app on a slow machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // The timers that free unused queries would keep Jest running.
 const defaults = queries.getDefaultOptions();

@@ -6,6 +6,11 @@ function checked(key) {
   return key;
 }
 
-export const getItemAsync = async (key) => entries.get(checked(key)) ?? null;
+export async function getItemAsync(key) {
+  const entry = entries.get(checked(key)) ?? null;
+  if (entry instanceof Error) throw entry;
+  return entry;
+}
+
 export const setItemAsync = async (key, value) => void entries.set(checked(key), value);
 export const deleteItemAsync = async (key) => void entries.delete(checked(key));

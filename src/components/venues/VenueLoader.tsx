@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { VenueLink } from '@/features/links/venueLink';
 import { useArrival } from '@/hooks/useArrival';
-import { useVenueLoad } from '@/hooks/useVenueLoad';
+import { useVenueLoad, type Freshness } from '@/hooks/useVenueLoad';
 import { VenueMapContext } from '@/hooks/useVenueMap';
 import type { VenueMap } from '@/types/venue';
 
@@ -30,13 +30,13 @@ export function VenueLoader({ locationId, link, children }: VenueLoaderProps): R
       return (
         <VenueMapContext value={load.map}>
           {children}
-          <Visit map={load.map} link={link} checking={load.checking} />
+          <Visit map={load.map} link={link} freshness={load.freshness} />
         </VenueMapContext>
       );
   }
 }
 
-function Visit(props: { map: VenueMap; link: VenueLink | null; checking: boolean }): null {
-  useArrival(props.map, props.link, props.checking);
+function Visit(props: { map: VenueMap; link: VenueLink | null; freshness: Freshness }): null {
+  useArrival(props.map, props.link, props.freshness);
   return null;
 }

@@ -23,3 +23,12 @@ export function stepReader(scale: number): (step: number) => number {
   let total = 0;
   return (step) => (total += step) / scale;
 }
+
+/** Cuts a list or a text into runs of `size`. An empty one is one empty run. */
+export function runsOf<T extends { length: number; slice(from: number, to: number): T }>(
+  whole: T,
+  size: number,
+): T[] {
+  const length = Math.max(1, Math.ceil(whole.length / size));
+  return Array.from({ length }, (_, run) => whole.slice(run * size, (run + 1) * size));
+}

@@ -1,123 +1,63 @@
-import type { GraphEdge, GraphNode, PlanFeature, Point, Ring, Space, VenueMap } from '@/types/venue';
-
-import { stepReader, stepWriter, toColumns, type Columns } from './columns';
-
-/** Coordinates keep eight decimals, which is about a millimetre. */
-const UNITS_PER_DEGREE = 1e8;
-
 /**
- * A location in a form that compresses well: long lists are columns, coordinates are small steps,
- * and an edge names its nodes by position, since ids may be long and random.
+ * A location as a series of small slices: a head, then the plans, spaces, nodes and edges. Each can
+ * be written between two frames, and read without the others.
  */
-export interface PackedMap extends Omit<VenueMap, 'spaces' | 'graphNodes' | 'graphEdges'> {
-  spaces: Columns<Omit<Space, 'point'> & Point>;
-  graphNodes: Columns<Omit<GraphNode, 'point'> & Point>;
-  graphEdges: Columns<Omit<GraphEdge, 'from' | 'to'> & { from: number; to: number }>;
+import type { VenueMap } from '@/types/venue';
+
+import { runsOf } from './columns';
+import * as lists from './packLists';
+
+const SLICE_ROWS = 1000;
+
+type LongList = 'spaces' | 'graphNodes' | 'graphEdges';
+
+interface Head extends Omit<VenueMap, 'mapLayers' | LongList> {
+  layerRefs: string[];
+  /** How many slices each list takes. */
+  lengths: Record<LongList, number>;
 }
 
-function packPoints(rows: { point: Point }[]): Columns<Point> {
-  return {
-    lat: rows.map(({ point }) => point.lat).map(stepWriter(UNITS_PER_DEGREE)),
-    lon: rows.map(({ point }) => point.lon).map(stepWriter(UNITS_PER_DEGREE)),
-  };
+export function* packMap(map: VenueMap): Generator<unknown> {
+  const { location, categories, buildings, floors, mapLayers } = map;
+  const spaces = runsOf(map.spaces, SLICE_ROWS);
+  const nodes = runsOf(map.graphNodes, SLICE_ROWS);
+  const edges = runsOf(map.graphEdges, SLICE_ROWS);
+  const layerRefs = Object.keys(mapLayers);
+  const lengths = { spaces: spaces.length, graphNodes: nodes.length, graphEdges: edges.length };
+  yield { location, categories, buildings, floors, layerRefs, lengths } satisfies Head;
+
+  for (const ref of layerRefs) yield lists.packLayer(mapLayers[ref]!);
+  for (const run of spaces) yield lists.packSpaces(run);
+  const nodeRows = new Map<string, number>();
+  for (const run of nodes) {
+    for (const { id } of run) nodeRows.set(id, nodeRows.size);
+    yield lists.packNodes(run);
+  }
+  for (const run of edges) yield lists.packEdges(run, nodeRows);
 }
 
-function unpackPoints(steps: Columns<Point>): Point[] {
-  const lons = steps.lon.map(stepReader(UNITS_PER_DEGREE));
-  return steps.lat.map(stepReader(UNITS_PER_DEGREE)).map((lat, row) => ({ lat, lon: lons[row]! }));
+function onFirstUse(holder: object, field: string, unpack: () => object): void {
+  let value: object | undefined;
+  Object.defineProperty(holder, field, { enumerable: true, get: () => (value ??= unpack()) });
 }
 
-/** The same plans with every coordinate passed, in order, through a step writer or reader. */
-function recodeLayers(
-  layers: VenueMap['mapLayers'],
-  coder: typeof stepWriter,
-): VenueMap['mapLayers'] {
-  const [lon, lat] = [coder(UNITS_PER_DEGREE), coder(UNITS_PER_DEGREE)];
-  const polygon = (rings: Ring[]): Ring[] =>
-    rings.map((ring) => ring.map((corner) => [lon(corner[0]), lat(corner[1])]));
-  const feature = ({ type, properties, geometry }: PlanFeature): PlanFeature => ({
-    type,
-    properties,
-    geometry:
-      geometry.type === 'Polygon'
-        ? { type: geometry.type, coordinates: polygon(geometry.coordinates) }
-        : { type: geometry.type, coordinates: geometry.coordinates.map(polygon) },
-  });
-  return Object.fromEntries(
-    // Sorted, because the steps must be read back in the order that they were written.
-    Object.keys(layers)
-      .sort()
-      .map((ref) => [ref, { ...layers[ref]!, features: layers[ref]!.features.map(feature) }]),
+/** The first map needs neither the graph nor most plans, so they are unpacked when first read. */
+export function unpackMap(slices: (() => unknown)[]): VenueMap {
+  let taken = 0;
+  const take = (count: number) => slices.slice(taken, (taken += count)) as (<T>() => T)[];
+
+  const { layerRefs, lengths, ...shortLists } = take(1)[0]!<Head>();
+  const mapLayers = {};
+  take(layerRefs.length).forEach((read, layer) =>
+    onFirstUse(mapLayers, layerRefs[layer]!, () => lists.unpackLayer(read())),
   );
-}
+  const spaces = take(lengths.spaces).flatMap((read) => lists.unpackSpaces(read()));
+  const map = { ...shortLists, mapLayers, spaces } as VenueMap;
 
-export function packMap(map: VenueMap): PackedMap {
-  const { location, categories, buildings, floors, spaces, graphNodes, graphEdges } = map;
-  const nodeRows = new Map(graphNodes.map((node, row) => [node.id, row]));
-  const packEnd = (end: 'from' | 'to'): number[] =>
-    graphEdges.map((edge) => nodeRows.get(edge[end])!).map(stepWriter(1));
-  return {
-    location,
-    categories,
-    buildings,
-    floors,
-    mapLayers: recodeLayers(map.mapLayers, stepWriter),
-    spaces: {
-      ...toColumns(spaces, ['id', 'floorId', 'name', 'code', 'aliases', 'categoryId', 'profile']),
-      ...toColumns(spaces, ['landmark', 'isLandmark', 'accessible', 'isEntrance']),
-      ...packPoints(spaces),
-    },
-    graphNodes: {
-      ...toColumns(graphNodes, ['id', 'floorId', 'spaceId']),
-      ...packPoints(graphNodes),
-    },
-    graphEdges: {
-      ...toColumns(graphEdges, ['id', 'lengthM', 'kind']),
-      ...toColumns(graphEdges, ['accessible', 'crossFloor', 'oneWay', 'closed']),
-      from: packEnd('from'),
-      to: packEnd('to'),
-    },
-  };
-}
-
-/** Rows are object literals so that they share one shape, which keeps reading them fast. */
-export function unpackMap(packed: PackedMap): VenueMap {
-  const { spaces, graphNodes: nodes, graphEdges: edges } = packed;
-  const [spacePoints, nodePoints] = [unpackPoints(spaces), unpackPoints(nodes)];
-  const [fromRow, toRow] = [stepReader(1), stepReader(1)];
-  return {
-    ...packed,
-    mapLayers: recodeLayers(packed.mapLayers, stepReader),
-    spaces: spaces.id.map((id, row) => ({
-      id,
-      floorId: spaces.floorId[row]!,
-      name: spaces.name[row]!,
-      categoryId: spaces.categoryId[row]!,
-      landmark: spaces.landmark[row]!,
-      point: spacePoints[row]!,
-      isLandmark: spaces.isLandmark[row]!,
-      profile: spaces.profile[row]!,
-      code: spaces.code[row]!,
-      aliases: spaces.aliases[row]!,
-      accessible: spaces.accessible[row]!,
-      isEntrance: spaces.isEntrance[row]!,
-    })),
-    graphNodes: nodes.id.map((id, row) => ({
-      id,
-      floorId: nodes.floorId[row]!,
-      point: nodePoints[row]!,
-      spaceId: nodes.spaceId[row]!,
-    })),
-    graphEdges: edges.id.map((id, row) => ({
-      id,
-      from: nodes.id[fromRow(edges.from[row]!)]!,
-      to: nodes.id[toRow(edges.to[row]!)]!,
-      lengthM: edges.lengthM[row]!,
-      kind: edges.kind[row]!,
-      accessible: edges.accessible[row]!,
-      crossFloor: edges.crossFloor[row]!,
-      oneWay: edges.oneWay[row]!,
-      closed: edges.closed[row]!,
-    })),
-  };
+  const [nodes, edges] = [take(lengths.graphNodes), take(lengths.graphEdges)];
+  onFirstUse(map, 'graphNodes', () => nodes.flatMap((read) => lists.unpackNodes(read())));
+  onFirstUse(map, 'graphEdges', () =>
+    edges.flatMap((read) => lists.unpackEdges(read(), map.graphNodes)),
+  );
+  return map;
 }

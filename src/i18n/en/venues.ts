@@ -53,11 +53,13 @@ export const venues = {
   },
   link: {
     placeGone: 'The place in this link is no longer on the map.',
+    notInCopy: 'The place in this link is not on your offline map. Try again with a connection.',
     startGone: 'The start of this route is no longer on the map. Choose another start.',
   },
   unlock: {
     title: 'Sign in',
-    intro: 'This location is restricted. Enter the access code that it gave you.',
+    intro: 'This location is restricted. Enter the access code that you were given.',
+    ended: 'Your access has ended. Enter an access code to carry on. Your saved news is kept.',
     code: 'Access code',
     submit: 'Sign in',
     locked: 'Too many wrong codes',
