@@ -1,4 +1,5 @@
 import clipping, { type MultiPolygon } from 'polygon-clipping';
+import simplify from 'simplify-js';
 
 import type { MapLayer, PlanFeature, Ring, ShapeKind } from '@/types/venue';
 
@@ -12,7 +13,8 @@ export interface Shape {
   spaceId?: string;
 }
 
-const OUTER_WALL_M = 0.3;
+/** Shapes are grown by this much to fuse into one outline. */
+const SEAM_M = 0.02;
 
 const closed = (corners: XY[]): XY[] => [...corners, corners[0]!];
 
@@ -23,6 +25,13 @@ const merge = (outlines: XY[][]): MultiPolygon =>
       corners.map((corner) => corner.map((metres) => Math.round(metres * 1024) / 1024) as XY),
     ]),
   );
+
+const withoutBurrs = (ring: XY[]): XY[] =>
+  simplify(
+    ring.map(([x, y]) => ({ x, y })),
+    5 * SEAM_M,
+    true,
+  ).map(({ x, y }) => [x, y]);
 
 const toRing = (corners: XY[]): Ring => corners.map(toPoint).map(({ lat, lon }) => [lon, lat]);
 
@@ -38,7 +47,7 @@ export function drawLayer(shapes: Shape[], court?: Shape): MapLayer {
   const corridors = shapes.filter(({ kind }) => kind === 'corridor');
   const walled = shapes.filter(({ kind }) => kind !== 'corridor');
   const footprint = outlinesOf(court ? [...shapes, court] : shapes).map((corners) =>
-    inset(corners, -OUTER_WALL_M),
+    inset(corners, -SEAM_M),
   );
   const courtFloor = court
     ? clipping.difference(merge([court.corners]), merge(outlinesOf(walled)))
@@ -46,7 +55,7 @@ export function drawLayer(shapes: Shape[], court?: Shape): MapLayer {
   return {
     type: 'FeatureCollection',
     features: [
-      ...merge(footprint).map((rings) => feature('outline', rings)),
+      ...merge(footprint).map((rings) => feature('outline', rings.map(withoutBurrs))),
       ...merge(outlinesOf(corridors)).map((rings) => feature('corridor', rings)),
       ...courtFloor.map((rings) => feature('room', rings, court?.spaceId)),
       ...walled.map(({ kind, corners, spaceId }) => feature(kind, [closed(corners)], spaceId)),
