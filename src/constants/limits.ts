@@ -11,4 +11,5 @@ export const VENUE_LIMITS = {
 } as const;
 
 export const MAX_SHAPES_PER_LAYER = 30_000;
+export const MAX_ID_LENGTH = 200;
 export const MAX_FILE_MEGABYTES = 200;

@@ -1,13 +1,15 @@
 import * as z from 'zod/mini';
 
-import type { Ring } from '@/types/venue';
+import { MAX_ID_LENGTH } from '@/constants/limits';
 
 import { quote } from './problem';
 
 /** A kind of value, read as people type it. `read` gives undefined for what it cannot accept. */
-interface Kind<T> {
+export interface Kind<T> {
   expected: string;
   read(value: unknown): T | undefined;
+  /** Points into a refused value that is too long to quote. */
+  fault?(value: unknown): string | undefined;
 }
 
 export const mismatch = (got: unknown, expected: string): string =>
@@ -17,11 +19,12 @@ const isBlank = (value: unknown): boolean =>
   value === undefined || value === null || (typeof value === 'string' && value.trim() === '');
 
 /** One zod step both tidies and checks, because a large location has a million fields. */
-export function required<T>({ expected, read }: Kind<T>): z.ZodMiniType<T> {
+export function required<T>(kind: Kind<T>): z.ZodMiniType<T> {
   return z.transform((input: unknown, { issues }) => {
-    const value = read(input);
+    const value = kind.read(input);
     if (value !== undefined) return value;
-    issues.push({ code: 'custom', input, message: mismatch(input, expected) });
+    const message = kind.fault?.(input) ?? mismatch(input, kind.expected);
+    issues.push({ code: 'custom', input, message });
     return z.NEVER;
   }) as z.ZodMiniType<T>;
 }
@@ -38,19 +41,35 @@ export function listOf<T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[]> {
   );
 }
 
-/** Ids are kept exactly, as the database keeps them. */
+/** Whole numbers pass, but not 2.10: as a door code it would silently become "2.1". */
+function spelling(value: unknown): string | undefined {
+  if (typeof value === 'string') return value;
+  return Number.isSafeInteger(value) ? String(value) : undefined;
+}
+
+/** Kept exactly, and counted in code points, as the database does. */
 export const id: Kind<string> = {
-  expected: 'an id',
+  expected: `an id of 1 to ${MAX_ID_LENGTH} characters`,
   read(value) {
-    if (typeof value === 'string') return value || undefined;
-    return Number.isSafeInteger(value) ? String(value) : undefined;
+    const name = spelling(value);
+    const fits = name && (name.length <= MAX_ID_LENGTH || [...name].length <= MAX_ID_LENGTH);
+    return fits ? name : undefined;
   },
 };
 
-/** Whole numbers pass, but not 2.10: as a door code it would silently become "2.1". */
 export const text: Kind<string> = {
   expected: 'text in quotes',
-  read: (value) => id.read(value)?.trim() || undefined,
+  read: (value) => spelling(value)?.trim() || undefined,
+};
+
+/** May be left out. Blank entries, which an empty spreadsheet cell leaves, are dropped. */
+export const texts: Kind<string[]> = {
+  expected: 'a list of texts, such as ["one", "two"]',
+  read(value) {
+    if (!Array.isArray(value)) return isBlank(value) ? [] : undefined;
+    const entries = value.filter((entry) => !isBlank(entry)).map(text.read);
+    return entries.every((entry) => entry !== undefined) ? entries : undefined;
+  },
 };
 
 const FLAG_WORDS = new Map([
@@ -64,11 +83,17 @@ export const flag: Kind<boolean> = {
     typeof value === 'boolean' ? value : FLAG_WORDS.get(text.read(value)?.toLowerCase() ?? ''),
 };
 
+/** "12,5" is read, but not "1,250", which could be either of two numbers. */
+function typedNumber(value: unknown): number {
+  const digits = (text.read(value) ?? '').replace(/^[−–]/, '-').replace(/,(?!\d{3}$)/, '.');
+  return /^[+-]?[\d.]+(e[+-]?\d+)?$/i.test(digits) ? Number(digits) : NaN;
+}
+
 export function numberIn(min: number, max: number, noun = 'a number'): Kind<number> {
   return {
     expected: `${noun} from ${min} to ${max}`,
     read(value) {
-      const number = typeof value === 'number' ? value : Number(text.read(value));
+      const number = typeof value === 'number' ? value : typedNumber(value);
       return number >= min && number <= max ? number : undefined;
     },
   };
@@ -78,75 +103,14 @@ export function whole({ expected, read }: Kind<number>): Kind<number> {
   return { expected, read: (value) => (Number.isInteger(read(value)) ? read(value) : undefined) };
 }
 
+const foldKeyword = (word = ''): string => word.toLowerCase().replace(/[\s_-]/g, '');
+
 /** "Meeting rooms" reads as `meeting_rooms`. */
 export function oneOf<T extends string>(words: readonly T[]): Kind<T> {
-  const fold = (word = ''): string => word.toLowerCase().replace(/[\s_-]/g, '');
   const known = new Map<unknown, T>();
-  for (const word of words) known.set(word, word).set(fold(word), word);
+  for (const word of words) known.set(word, word).set(foldKeyword(word), word);
   return {
     expected: words.length > 1 ? `one of ${words.join(', ')}` : quote(words[0]),
-    read: (value) => known.get(value) ?? known.get(fold(text.read(value))),
+    read: (value) => known.get(value) ?? known.get(foldKeyword(text.read(value))),
   };
 }
-
-export function timeUpTo(latest: string): Kind<string> {
-  return {
-    expected: `a time from 00:00 to ${latest}`,
-    read(value) {
-      const [, hour, minute] = /^(\d\d?)[:.h]([0-5]\d)(:00)?$/.exec(text.read(value) ?? '') ?? [];
-      const time = hour && `${hour.padStart(2, '0')}:${minute}`;
-      return time && time <= latest ? time : undefined;
-    },
-  };
-}
-
-const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
-
-export const instant: Kind<string> = {
-  expected: 'a date and time with its offset, such as 2027-01-31T09:00:00+01:00',
-  read(value) {
-    const [, day, time, seconds = ':00', hours = '+00', minutes = '00'] =
-      INSTANT.exec(text.read(value) ?? '') ?? [];
-    // Date alone would read 30 February as a day in March.
-    if (!day || !z.regexes.date.test(day)) return undefined;
-    return new Date(`${day}T${time}${seconds}${hours}:${minutes}`).toJSON() ?? undefined;
-  },
-};
-
-export const timeZone: Kind<string> = {
-  expected: 'an IANA time zone, such as Europe/Paris',
-  read(value) {
-    const name = text.read(value) ?? '';
-    // Intl also takes abbreviations, but reads BST as Bangladesh.
-    if (!/\/|^(UTC|GMT)$/i.test(name)) return undefined;
-    try {
-      const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-      return known.toLowerCase() === name.toLowerCase() ? known : name;
-    } catch {
-      return undefined;
-    }
-  },
-};
-
-export const latitude = numberIn(-90, 90, 'a latitude');
-export const longitude = numberIn(-180, 180, 'a longitude');
-
-/** Drops heights, which GIS tools often export, and closes a ring that was left open. */
-export const ring: Kind<Ring> = {
-  expected: 'a ring of three or more [longitude, latitude] coordinates, in degrees',
-  read(value) {
-    if (!Array.isArray(value)) return undefined;
-    const corners: Ring = [];
-    for (const corner of value) {
-      if (!Array.isArray(corner)) return undefined;
-      const lon = longitude.read(corner[0]);
-      const lat = latitude.read(corner[1]);
-      if (lon === undefined || lat === undefined) return undefined;
-      corners.push([lon, lat]);
-    }
-    const first = corners[0];
-    const last = corners[corners.length - 1];
-    if (first && last && (first[0] !== last[0] || first[1] !== last[1])) corners.push(first);
-    return corners.length > 3 ? corners : undefined;
-  },
-};

@@ -1,13 +1,11 @@
 import { groundFloor, groupBy, spacesById } from '@/features/venue-index/lookups';
+import { isBarrier } from '@/features/wayfinding/graph/costs';
 import type { GraphEdge, GraphNode, VenueMap } from '@/types/venue';
 
 import { problemWith, quote, type Problem } from './problem';
 
 type Link = [from: string, to: string];
 type Links = Map<string, Link[]>;
-
-const isStepFree = ({ kind, accessible }: GraphEdge): boolean =>
-  accessible && kind !== 'stairs' && kind !== 'escalator';
 
 function linksOf(edges: GraphEdge[], direction: 'forward' | 'backward' | 'either'): Links {
   const links: Link[] = [];
@@ -80,8 +78,14 @@ function oneWayTraps(map: VenueMap, main: GraphNode[]): Problem[] {
 }
 
 function floorsBehindSteps(map: VenueMap): Problem[] {
-  const links = linksOf(map.graphEdges.filter(isStepFree), 'forward');
-  const reached = flood(links, waysIn(map, map.graphNodes));
+  const links = linksOf(
+    map.graphEdges.filter((edge) => !isBarrier(edge)),
+    'forward',
+  );
+  const stepFreeWaysIn = waysIn(map, map.graphNodes).filter(
+    ({ spaceId }) => spacesById(map).get(spaceId ?? '')?.accessible !== false,
+  );
+  const reached = flood(links, stepFreeWaysIn);
   return [...groupBy(map.graphNodes, ({ floorId }) => floorId)]
     .filter(([, nodes]) => !nodes.some(({ id }) => reached.has(id)))
     .map(([floorId]) => problemWith('floors', floorId, 'has no step-free way in'));

@@ -10,6 +10,7 @@ import { looseEnds, structureErrors } from './references';
 import { lenientVenueSchema, listingSchema, newsSchema, soundRows, venueSchema } from './schema';
 import { sizeErrors } from './sizeErrors';
 import { strayPoints } from './strayPoints';
+import { tidyFile } from './tidyFile';
 import { unknownFields } from './unknownFields';
 
 const wordIssue: z.core.$ZodErrorMap = (issue) =>
@@ -37,9 +38,10 @@ export const mapErrors = (venue: VenueFile): Problem[] =>
  * `lenient` is for the app: it refuses only what would break the map or mislead a route.
  */
 export function readVenue(
-  data: unknown,
+  given: unknown,
   { lenient = false }: { lenient?: boolean } = {},
 ): Outcome<{ venue: VenueFile; warnings: Problem[] }, Problem[]> {
+  const data = lenient || sizeErrors(given).length > 0 ? given : tidyFile(given);
   const tooLarge = sizeErrors(data);
   if (tooLarge.length > 0) return { ok: false, failure: tooLarge };
 

@@ -1,3 +1,4 @@
+import { webLink } from '@/features/contact/contactLinks';
 import { floorsByBuilding, floorsById, groupBy } from '@/features/venue-index/lookups';
 import type { VenueMap } from '@/types/venue';
 
@@ -45,7 +46,7 @@ const needlessCrossFloor = (map: VenueMap): Problem[] =>
 const unopenableLinks = (map: VenueMap): Problem[] =>
   map.spaces.flatMap(({ id, profile }) =>
     (profile?.links ?? [])
-      .filter(({ url }) => !/^https?:\/\//i.test(url))
+      .filter(({ url }) => !webLink(url))
       .map(({ url }) =>
         problemWith(
           'spaces',

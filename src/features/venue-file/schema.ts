@@ -1,28 +1,22 @@
 import * as z from 'zod/mini';
 
-import { CATEGORY_KEYS, EDGE_KINDS, NEWS_TYPES, SHAPE_KINDS, VENUE_TYPES } from '@/types/venue';
-import type { MapLayer, NewsItem, Profile, VenueFile } from '@/types/venue';
+import { CATEGORY_KEYS, EDGE_KINDS, NEWS_TYPES, VENUE_TYPES } from '@/types/venue';
+import type { NewsItem, Profile, VenueFile } from '@/types/venue';
 
 import {
   flag,
   id,
-  instant,
-  latitude,
   listOf,
-  longitude,
   numberIn,
   oneOf,
   optional,
   required,
-  ring,
   text,
-  timeUpTo,
-  timeZone,
+  texts,
   whole,
 } from './fields';
-import { isRecord } from './problem';
-
-const point = z.object({ lat: required(latitude), lon: required(longitude) });
+import { mapLayers, point } from './planSchema';
+import { instant, timeUpTo, timeZone, weekday } from './timeFields';
 
 export const listingSchema = z.object({
   id: required(id),
@@ -56,58 +50,31 @@ const floor = z.object({
   mapLayerRef: required(id),
 });
 
-const polygon = z.array(required(ring)).check(z.minLength(1, 'is empty; expected an outer ring'));
-
-const mapLayer: z.ZodMiniType<MapLayer> = z.object({
-  type: required(oneOf(['FeatureCollection'] as const)),
-  features: listOf(
-    z.object({
-      type: required(oneOf(['Feature'] as const)),
-      properties: z.object({ kind: required(oneOf(SHAPE_KINDS)), spaceId: optional(id, null) }),
-      geometry: z.discriminatedUnion(
-        'type',
-        [
-          z.object({ type: z.literal('Polygon'), coordinates: polygon }),
-          z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygon) }),
-        ],
-        'must be Polygon or MultiPolygon',
-      ),
-    }),
-  ),
-});
-
-/** Read through a Map, because z.record would drop a layer named `__proto__`. */
-const mapLayers = z.pipe(
-  z.pipe(
-    z.transform((value: unknown): unknown =>
-      isRecord(value) ? new Map(Object.entries(value)) : (value ?? new Map()),
-    ),
-    z.map(z.string(), mapLayer),
-  ),
-  z.transform((layers) => Object.fromEntries(layers)),
-);
-
 const openingSpan = z.object({
-  day: required(whole(numberIn(0, 6, 'a day (0 is Sunday)'))),
+  day: required(weekday),
   open: required(timeUpTo('23:59')),
   close: required(timeUpTo('24:00')),
 });
 
-const profile: z.ZodMiniType<Profile | null> = z._default(
-  z.nullable(
-    z.object({
-      hours: z._default(z.nullable(z.array(openingSpan)), null),
-      description: optional(text, null),
-      facilities: listOf(required(text)),
-      accessibility: optional(text, null),
-      phone: optional(text, null),
-      email: optional(text, null),
-      instructions: optional(text, null),
-      links: listOf(z.object({ label: required(text), url: required(text) })),
-    }),
-  ),
-  null,
+const hours = z.pipe(
+  listOf(openingSpan),
+  z.transform((spans) => (spans.length > 0 ? spans : null)),
 );
+
+const note = optional(text, null);
+
+const link = z.object({ label: required(text), url: required(text) });
+
+const profile = z.object({
+  hours,
+  description: note,
+  facilities: required(texts),
+  accessibility: note,
+  phone: note,
+  email: note,
+  instructions: note,
+  links: listOf(link),
+}) satisfies z.ZodMiniType<Profile>;
 
 const space = z.object({
   id: required(id),
@@ -117,9 +84,9 @@ const space = z.object({
   landmark: optional(text, null),
   point,
   isLandmark: optional(flag, false),
-  profile,
+  profile: z._default(z.nullable(profile), null),
   code: optional(text, null),
-  aliases: listOf(required(text)),
+  aliases: required(texts),
   accessible: optional(flag, null),
   isEntrance: optional(flag, false),
 });
@@ -178,11 +145,31 @@ export function soundRows<T>(schema: z.ZodMiniType<T>, rows: unknown[]): T[] {
   });
 }
 
-/** The same schema, but a malformed profile or news row costs only itself. */
+function soundList<T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[]> {
+  return required({
+    expected: 'a list',
+    read: (rows) => soundRows(item, Array.isArray(rows) ? rows : []),
+  });
+}
+
+const soundNote = z.catch(note, null);
+
+/** Hours go whole or not at all: with a span missing, an open space would show as closed. */
+const soundProfile = z.object({
+  hours: z.catch(hours, null),
+  description: soundNote,
+  facilities: soundList(required(text)),
+  accessibility: soundNote,
+  phone: soundNote,
+  email: soundNote,
+  instructions: soundNote,
+  links: soundList(link),
+}) satisfies z.ZodMiniType<Profile>;
+
+/** The same schema, but a malformed news row or section of a profile costs only itself. */
 export const lenientVenueSchema = z.extend(venueSchema, {
-  spaces: listOf(z.extend(space, { profile: z.catch(profile, null) })),
-  newsItems: z.pipe(
-    listOf(z.unknown()),
-    z.transform((rows) => soundRows(newsSchema, rows)),
+  spaces: listOf(
+    z.extend(space, { profile: z._default(z.catch(z.nullable(soundProfile), null), null) }),
   ),
+  newsItems: soundList(newsSchema),
 });

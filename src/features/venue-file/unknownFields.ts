@@ -3,11 +3,8 @@ import { isRecord, problemAt, quote, type Problem } from './problem';
 interface Sighting {
   path: PropertyKey[];
   name: string;
-  meant: string | undefined;
   count: number;
 }
-
-const fold = (name: string): string => name.toLowerCase().replace(/[\s_-]/g, '');
 
 /** What reading `data` into `venue` left behind: one warning for each field, however often it occurs. */
 export function unknownFields(data: unknown, venue: unknown): Problem[] {
@@ -16,13 +13,13 @@ export function unknownFields(data: unknown, venue: unknown): Problem[] {
 
   function note(name: string, known: string[]): void {
     const key = JSON.stringify([known, name]);
-    const meant = known.find((field) => fold(field) === fold(name));
-    const sighting = sightings.get(key) ?? { path: [...path], name, meant, count: 0 };
+    const sighting = sightings.get(key) ?? { path: [...path], name, count: 0 };
     sighting.count++;
     sightings.set(key, sighting);
   }
 
   function descend(key: PropertyKey, given: unknown, kept: unknown): void {
+    if (typeof given !== 'object') return;
     path.push(key);
     compare(given, kept);
     path.pop();
@@ -42,13 +39,8 @@ export function unknownFields(data: unknown, venue: unknown): Problem[] {
   }
 
   compare(data, venue);
-  return Array.from(sightings.values(), ({ path, name, meant, count }) => {
+  return Array.from(sightings.values(), ({ path, name, count }) => {
     const others = count > 1 ? `, here and in ${count - 1} more` : '';
-    const hint = meant ? `; did you mean ${quote(meant)}?` : '';
-    return problemAt(
-      data,
-      path,
-      `has the unknown field ${quote(name)}, which is ignored${others}${hint}`,
-    );
+    return problemAt(data, path, `has the unknown field ${quote(name)}, which is ignored${others}`);
   });
 }

@@ -1,0 +1,43 @@
+import { oneOf } from './fields';
+import { isRecord } from './problem';
+
+const words = (list: string): string[] => list.split(/\s+/);
+
+const ID_FIELDS = new Set(
+  words('id defaultBuildingId buildingId mapLayerRef floorId categoryId spaceId from to'),
+);
+
+const fieldName = oneOf([
+  ...ID_FIELDS,
+  ...words(`formatVersion location categories buildings floors mapLayers spaces graphNodes
+    graphEdges newsItems locationId name type city restricted timezone attribution key label icon
+    sortOrder level features properties kind geometry coordinates landmark point lat lon isLandmark
+    profile code aliases accessible isEntrance hours day open close description facilities
+    accessibility phone email instructions links url lengthM crossFloor oneWay closed title body
+    publishedAt eventStart withdrawn`),
+]);
+
+function tidy(value: unknown, field: string): unknown {
+  if (typeof value === 'string') return ID_FIELDS.has(field) ? value.trim() : value;
+  if (field === 'coordinates') return value;
+  if (Array.isArray(value)) return value.map((item) => tidy(item, ''));
+  if (!isRecord(value)) return value;
+
+  const keysAreIds = field === 'mapLayers';
+  let changed = false;
+  const entries = Object.keys(value).map((typed): [string, unknown] => {
+    const meant = keysAreIds ? typed.trim() : fieldName.read(typed);
+    // Beside its right spelling, a field keeps its own and is reported as unknown.
+    const name = meant === undefined || Object.hasOwn(value, meant) ? typed : meant;
+    const item = tidy(value[typed], keysAreIds ? '' : name);
+    changed ||= name !== typed || item !== value[typed];
+    return [name, item];
+  });
+  return changed ? Object.fromEntries(entries) : value;
+}
+
+/**
+ * Undoes slips that only a file has: spaces round an id, and `one_way` or `Closed` for a field's
+ * name. Ignoring such a field would send visitors the wrong way.
+ */
+export const tidyFile = (data: unknown): unknown => tidy(data, '');
