@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   android: {
     package: 'org.indoormapping.app',
     adaptiveIcon: { foregroundImage: './assets/icons/adaptive.png', backgroundColor: '#FC5A03' },
+    // A stored route may start at the visitor's position, and a stored map may be restricted.
+    allowBackup: false,
     // Expo's template asks for these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
