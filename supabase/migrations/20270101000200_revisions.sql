@@ -9,6 +9,7 @@ create table private.publications (
   edited_tables text[] not null default '{}'
 );
 alter table private.publications enable row level security;
+revoke all on private.publications from public, anon, authenticated;
 
 create function private.note_edit(location_ids text[], edited_table text) returns void
 language sql set search_path = '' as $$

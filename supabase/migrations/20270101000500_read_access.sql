@@ -42,6 +42,23 @@ $$;
 create policy live_only on public.news_items as restrictive for select to anon, authenticated
   using (private.is_live(withdrawn, published_at));
 
+-- The API gives anyone the planner's row estimates, which come from samples that ignore row-level
+-- security. No query filters on these columns, so they are never sampled.
+do $$
+declare
+  content record;
+begin
+  for content in
+    select attrelid::regclass as relation, attname from pg_attribute
+    where attrelid in (select polrelid from pg_policy where polname = 'open_or_signed_in')
+      and attnum > 0
+      and not exists (select from pg_index where indrelid = attrelid and attnum = any (indkey))
+  loop
+    execute format('alter table %s alter %I set statistics 0', content.relation, content.attname);
+  end loop;
+end
+$$;
+
 -- A denied select is only an empty list, so this says outright how things stand. The counts let
 -- the app show progress and tell a complete download from one that was cut short.
 create function public.location_status(location_id text) returns jsonb

@@ -9,6 +9,7 @@ create table private.published_news (
   primary key (location_id, id)
 );
 alter table private.published_news enable row level security;
+revoke all on private.published_news from public, anon, authenticated;
 
 -- The file's items that changed. `clashes` means that a changed field was also edited directly.
 -- The fixed time zone makes equal times equal as JSON.

@@ -1,8 +1,11 @@
 -- Publishes a checked venue file, with its defaults filled in, in one transaction.
--- The API applies a function's own statement_timeout in place of the role's 8 seconds.
-create function public.publish_location(venue jsonb, overwrite boolean default false) returns jsonb
+-- `parts` are the ids of the uploads that continue its lists.
+-- The API applies a function's own statement_timeout, of up to a minute, in place of its 8 seconds.
+create function public.publish_location(
+  venue jsonb, overwrite boolean default false, parts uuid[] default '{}'
+) returns jsonb
 language plpgsql security definer
-set search_path = '' set statement_timeout = '120s' set lock_timeout = '60s' set jit = off as $$
+set search_path = '' set statement_timeout = '60s' set lock_timeout = '60s' set jit = off as $$
 declare
   place constant jsonb := venue -> 'location';
   target constant text := place ->> 'id';
@@ -28,9 +31,16 @@ begin
   perform from public.locations where id = target for no key update;
   perform from public.news_items where location_id = target for no key update;
 
+  if cardinality(parts) is distinct from (
+    select count(*) from private.upload_parts where id = any (parts) and location_id = target
+  ) then
+    raise invalid_parameter_value using message = 'Part of the upload is missing. Publish again.';
+  end if;
+
   edited := private.edits_at_risk(target, file_categories);
   clashing_news := array(select id from private.news_changes(target, file_news) where clashes);
   if overwrite is not true and cardinality(edited || clashing_news) > 0 then
+    delete from private.upload_parts where id = any (parts);
     return jsonb_build_object(
       'outcome', 'refused', 'editedTables', edited, 'clashingNews', clashing_news
     );
@@ -54,7 +64,8 @@ begin
     timezone = excluded.timezone, attribution = excluded.attribution;
 
   perform private.merge_news(target, file_news);
-  perform private.replace_map(target, venue);
+  perform private.replace_map(target, venue, parts);
+  delete from private.upload_parts where id = any (parts);
 
   -- With statistics from before a large load, each foreign key check could scan the location.
   if jsonb_array_length(venue -> 'spaces') + jsonb_array_length(venue -> 'graphNodes') > 1000 then
