@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
@@ -8,13 +7,14 @@ import { NewsAbsent } from '@/components/news/NewsAbsent';
 import { NewsStory } from '@/components/news/NewsStory';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Page } from '@/components/ui/Page';
+import { useQueryParam } from '@/hooks/useQueryParam';
 import { useRecordedView } from '@/hooks/useRecordedView';
 import { useSaveToggle } from '@/hooks/useSaveToggle';
 import { useVenueNews } from '@/hooks/useVenueNews';
 
 export default function NewsDetailScreen(): ReactElement {
   const { t } = useTranslation();
-  const { newsId } = useLocalSearchParams<{ newsId: string }>();
+  const newsId = useQueryParam('newsId') ?? '';
   const news = useVenueNews();
   const item = news.items.find(({ id }) => id === newsId);
   const { saved, save, unsave } = useSaveToggle(newsId);

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +10,14 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Page } from '@/components/ui/Page';
 import { spacesById } from '@/features/venue-index/lookups';
 import { useJourneyActions } from '@/hooks/useJourneyActions';
+import { useQueryParam } from '@/hooks/useQueryParam';
 import { useRecordedView } from '@/hooks/useRecordedView';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { gap } from '@/theme/tokens';
 
 export default function SpaceProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { spaceId } = useLocalSearchParams<{ spaceId: string }>();
+  const spaceId = useQueryParam('spaceId') ?? '';
   const space = spacesById(useVenueMap()).get(spaceId);
   const { goHere, startHere } = useJourneyActions();
   useRecordedView('profile_opened', space?.id);
