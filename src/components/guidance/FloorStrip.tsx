@@ -10,12 +10,10 @@ import { Txt } from '@/components/ui/Txt';
 import type { FloorStop } from '@/features/journey/routeViews';
 import { stopLabels } from '@/features/journey/wording';
 import { useVenueMap } from '@/hooks/useVenueMap';
-import { corner, elevation, gap, iconSize, palette, TOUCH_TARGET } from '@/theme/tokens';
+import { gap, iconSize, palette, TOUCH_TARGET } from '@/theme/tokens';
 
 import { CHROME_TEXT_SCALE } from './textScale';
 
-/** The part of a map that the strip covers. */
-export const STRIP_INSETS = { top: TOUCH_TARGET + gap.xxs, bottom: 0 };
 /** Leaves the end of the floor before in view. */
 const LEAD_IN = 56;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CHROME_TEXT_SCALE };
@@ -26,7 +24,7 @@ interface FloorStripProps {
   onShow: (stop: number) => void;
 }
 
-/** The route's floors in walking order, over the top edge of a map. */
+/** The route's floors in walking order. */
 export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElement {
   const { t } = useTranslation();
   const labels = stopLabels(useVenueMap(), stops);
@@ -91,8 +89,8 @@ export function FloorStrip({ stops, shown, onShow }: FloorStripProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', top: 0, left: 0, maxWidth: '100%' },
-  row: { paddingHorizontal: gap.sm, paddingVertical: gap.xxs },
+  strip: { borderBottomWidth: 1, borderBottomColor: palette.border },
+  row: { paddingHorizontal: gap.md },
   stop: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   pressed: { opacity: 0.7 },
   pill: {
@@ -102,10 +100,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: gap.xxs,
-    paddingHorizontal: 10,
-    borderRadius: corner.control,
-    backgroundColor: palette.surface,
-    ...elevation.low,
+    paddingHorizontal: gap.xs,
+    borderRadius: 10,
   },
   names: { maxWidth: 128, paddingVertical: 2 },
   building: { marginTop: -3 },

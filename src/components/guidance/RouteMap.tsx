@@ -11,7 +11,7 @@ import { useDot } from '@/hooks/useDot';
 import type { RouteMapView } from '@/hooks/useRouteView';
 import { corner, elevation, gap } from '@/theme/tokens';
 
-import { FloorStrip, STRIP_INSETS } from './FloorStrip';
+import { FloorStrip } from './FloorStrip';
 import { CHROME_TEXT_SCALE } from './textScale';
 
 /** What the map's own buttons take of its width, when they lie in a row. */
@@ -42,6 +42,7 @@ export const RouteMap = memo(function RouteMap({ view }: { view: RouteMapView })
   const underWay = view.line.currentIndex >= 0;
   return (
     <>
+      {stops.length > 0 && <FloorStrip stops={stops} shown={view.stop} onShow={view.showStop} />}
       <FloorCanvas
         floorId={floorId}
         route={view.line}
@@ -49,12 +50,10 @@ export const RouteMap = memo(function RouteMap({ view }: { view: RouteMapView })
         pin={cue && { floorId, point: cue.point }}
         dot={useDot()}
         focus={view.focus}
-        insets={STRIP_INSETS}
         onBrowse={view.release}
         leading={() => underWay && <HelpButton view={view} />}
         trailing={underWay && <LocateButton floorId={floorId} onLocated={view.showDot} />}
       />
-      {stops.length > 0 && <FloorStrip stops={stops} shown={view.stop} onShow={view.showStop} />}
     </>
   );
 });
