@@ -1,37 +1,20 @@
 import { groundFloor, groupBy, spacesById } from '@/features/venue-index/lookups';
 import { isBarrier } from '@/features/wayfinding/graph/costs';
-import type { GraphEdge, GraphNode, VenueMap } from '@/types/venue';
+import type { GraphNode, VenueMap } from '@/types/venue';
 
+import { flood, type Passable } from './flood';
 import { problemWith, quote, type Problem } from './problem';
-
-type Link = [from: string, to: string];
-type Links = Map<string, Link[]>;
-
-function linksOf(edges: GraphEdge[], direction: 'forward' | 'backward' | 'either'): Links {
-  const links: Link[] = [];
-  for (const { from, to, oneWay, closed } of edges) {
-    if (closed) continue;
-    if (!oneWay || direction !== 'backward') links.push([from, to]);
-    if (!oneWay || direction !== 'forward') links.push([to, from]);
-  }
-  return groupBy(links, ([from]) => from);
-}
-
-function flood(links: Links, starts: GraphNode[]): Set<string> {
-  const reached = new Set(starts.map(({ id }) => id));
-  for (const id of reached) for (const [, to] of links.get(id) ?? []) reached.add(to);
-  return reached;
-}
 
 /** The graph's separate parts, largest first. */
 function partsOf(map: VenueMap): GraphNode[][] {
-  const links = linksOf(map.graphEdges, 'either');
-  const partOf = new Map<string, string>();
-  for (const node of map.graphNodes) {
-    if (!partOf.has(node.id)) for (const id of flood(links, [node])) partOf.set(id, node.id);
+  const parts: GraphNode[][] = [];
+  const left = new Set(map.graphNodes);
+  for (const node of left) {
+    const part = flood(map, [node], () => true);
+    for (const member of part) left.delete(member);
+    parts.push(part);
   }
-  const parts = groupBy(map.graphNodes, ({ id }) => partOf.get(id));
-  return [...parts.values()].sort((a, b) => b.length - a.length);
+  return parts.sort((a, b) => b.length - a.length);
 }
 
 function aboutPart(part: GraphNode[], cause: string): Problem[] {
@@ -66,28 +49,30 @@ function waysIn(map: VenueMap, nodes: GraphNode[]): GraphNode[] {
   return onGround.length > 0 ? onGround : nodes.slice(0, 1);
 }
 
+const withTheFlow: Passable = ({ oneWay }, isForward) => isForward || !oneWay;
+const againstTheFlow: Passable = ({ oneWay }, isForward) => !isForward || !oneWay;
+
 function oneWayTraps(map: VenueMap, main: GraphNode[]): Problem[] {
-  const missed = (direction: 'forward' | 'backward'): GraphNode[] => {
-    const reached = flood(linksOf(map.graphEdges, direction), waysIn(map, main));
-    return main.filter(({ id }) => !reached.has(id));
+  const missed = (passable: Passable): GraphNode[] => {
+    const reached = new Set(flood(map, waysIn(map, main), passable));
+    return main.filter((node) => !reached.has(node));
   };
   return [
-    ...aboutPart(missed('forward'), 'is cut off by one-way edges, with no way in'),
-    ...aboutPart(missed('backward'), 'is cut off by one-way edges, with no way out'),
+    ...aboutPart(missed(withTheFlow), 'is cut off by one-way edges, with no way in'),
+    ...aboutPart(missed(againstTheFlow), 'is cut off by one-way edges, with no way out'),
   ];
 }
 
 function floorsBehindSteps(map: VenueMap): Problem[] {
-  const links = linksOf(
-    map.graphEdges.filter((edge) => !isBarrier(edge)),
-    'forward',
+  const starts = waysIn(map, map.graphNodes).filter(({ spaceId }) => {
+    const space = spacesById(map).get(spaceId ?? '');
+    return !(space?.isEntrance && space.accessible === false);
+  });
+  const reached = new Set(
+    flood(map, starts, (edge, isForward) => withTheFlow(edge, isForward) && !isBarrier(edge)),
   );
-  const stepFreeWaysIn = waysIn(map, map.graphNodes).filter(
-    ({ spaceId }) => spacesById(map).get(spaceId ?? '')?.accessible !== false,
-  );
-  const reached = flood(links, stepFreeWaysIn);
   return [...groupBy(map.graphNodes, ({ floorId }) => floorId)]
-    .filter(([, nodes]) => !nodes.some(({ id }) => reached.has(id)))
+    .filter(([, nodes]) => !nodes.some((node) => reached.has(node)))
     .map(([floorId]) => problemWith('floors', floorId, 'has no step-free way in'));
 }
 

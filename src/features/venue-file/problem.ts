@@ -55,6 +55,7 @@ export function problemAt(data: unknown, path: PropertyKey[], cause: string): Pr
   if (!list || key === undefined || !isRecord(data)) return about('file', 0);
 
   const items = data[list];
-  const id: unknown = Array.isArray(items) ? items[Number(key)]?.id : key;
+  if (!Array.isArray(items)) return about(`${ITEM_NOUNS[list]} ${quote(key)}`, 2);
+  const id: unknown = items[Number(key)]?.id;
   return about(`${ITEM_NOUNS[list]} ${id ? quote(id) : `number ${Number(key) + 1}`}`, 2);
 }

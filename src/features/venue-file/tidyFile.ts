@@ -24,11 +24,13 @@ function tidy(value: unknown, field: string): unknown {
   if (!isRecord(value)) return value;
 
   const keysAreIds = field === 'mapLayers';
+  const names = Object.keys(value);
   let changed = false;
-  const entries = Object.keys(value).map((typed): [string, unknown] => {
-    const meant = keysAreIds ? typed.trim() : fieldName.read(typed);
-    // Beside its right spelling, a field keeps its own and is reported as unknown.
-    const name = meant === undefined || Object.hasOwn(value, meant) ? typed : meant;
+  const entries = names.map((typed, index): [string, unknown] => {
+    const meant = (keysAreIds ? typed.trim() : fieldName.read(typed)) ?? typed;
+    // A second spelling of one field keeps its name, and so is reported as unknown.
+    const name = meant === typed || names.includes(meant) ? typed : meant;
+    names[index] = name;
     const item = tidy(value[typed], keysAreIds ? '' : name);
     changed ||= name !== typed || item !== value[typed];
     return [name, item];
