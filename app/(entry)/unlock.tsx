@@ -44,7 +44,15 @@ function UnlockForm({ venueId }: { venueId: string }): ReactElement {
         </>
       ) : (
         <>
-          <Txt colour="inkSoft">{t(ended ? 'venues.unlock.ended' : 'venues.unlock.intro')}</Txt>
+          {lockEnds ? (
+            <Callout
+              icon={Clock}
+              title={t('venues.unlock.locked')}
+              body={t('venues.unlock.lockedUntil', { time: lockEnds })}
+            />
+          ) : (
+            <Txt colour="inkSoft">{t(ended ? 'venues.unlock.ended' : 'venues.unlock.intro')}</Txt>
+          )}
           <CodeField
             value={code}
             error={refusal && t(`venues.unlock.refusal.${refusal}`, CODE_LENGTH)}
@@ -55,13 +63,6 @@ function UnlockForm({ venueId }: { venueId: string }): ReactElement {
             }}
             onSubmitEditing={() => submit(code)}
           />
-          {lockEnds ? (
-            <Callout
-              icon={Clock}
-              title={t('venues.unlock.locked')}
-              body={t('venues.unlock.lockedUntil', { time: lockEnds })}
-            />
-          ) : null}
           <ActionButton
             label={t('venues.unlock.submit')}
             busy={busy}

@@ -18,9 +18,9 @@ import { gap, palette } from '@/theme/tokens';
 
 export default function PickerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { listings, loading, failure, retry } = useVenueDirectory();
+  const { listings, keptIds, loading, failure, retry } = useVenueDirectory();
   const [query, setQuery] = useState('');
-  const find = useMemo(() => listingFinder(listings, t), [listings, t]);
+  const find = useMemo(() => listingFinder(listings, keptIds, t), [listings, keptIds, t]);
   const matches = find(query);
 
   const whyEmpty = (): ReactElement => {
@@ -33,12 +33,25 @@ export default function PickerScreen(): ReactElement {
         />
       );
     }
-    if (listings.length === 0 && failure) return <FailureSlate failure={failure} onRetry={retry} />;
+    if (listings.length === 0 && failure) return <FailureSlate failure={failure} />;
     return <BlankSlate icon={SearchX} title={t('venues.picker.noMatch')} />;
   };
 
   return (
-    <Page kind={useNavigation().canGoBack() ? 'stacked' : 'root'} title={t('venues.picker.title')}>
+    <Page
+      kind={useNavigation().canGoBack() ? 'stacked' : 'root'}
+      title={t('venues.picker.title')}
+      footer={
+        failure && (
+          <ActionButton
+            look={listings.length > 0 ? 'outline' : 'solid'}
+            label={t('common.retry')}
+            busy={loading}
+            onPress={retry}
+          />
+        )
+      }
+    >
       <View style={styles.field}>
         <QueryField
           label={t('venues.picker.filter')}
@@ -53,7 +66,9 @@ export default function PickerScreen(): ReactElement {
       <FlashList
         data={matches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <VenueRow listing={item} onPress={chooseVenue} />}
+        renderItem={({ item }) => (
+          <VenueRow listing={item} kept={keptIds.has(item.id)} onPress={chooseVenue} />
+        )}
         ListEmptyComponent={whyEmpty()}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

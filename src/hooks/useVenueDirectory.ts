@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { hasServer } from '@/lib/backend';
 import { failureKind, valueOf, type FailureKind } from '@/lib/failures';
@@ -16,6 +17,8 @@ const NONE: VenueListing[] = [];
 interface VenueDirectory {
   /** The server's list or, until it comes and while offline, the locations kept on the device. */
   listings: VenueListing[];
+  /** The locations that open with no connection. */
+  keptIds: ReadonlySet<string>;
   loading: boolean;
   /** `listings` came from the server since this screen opened. */
   current: boolean;
@@ -40,9 +43,11 @@ export function useVenueDirectory(): VenueDirectory {
   const failure = offline ? 'unreachable' : served.isError ? failureKind(served.error) : null;
   // An empty answer proves nothing, so it does not hide what is kept.
   const useServed = !failure && served.data.length > 0;
+  const keptListings = (hasServer ? kept.data : null) ?? NONE;
 
   return {
-    listings: useServed ? served.data : ((hasServer ? kept.data : null) ?? NONE),
+    listings: useServed ? served.data : keptListings,
+    keptIds: useMemo(() => new Set(keptListings.map(({ id }) => id)), [keptListings]),
     loading: kept.isPending || served.isFetching,
     current: useServed && served.isFetchedAfterMount,
     failure,

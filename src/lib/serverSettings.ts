@@ -5,12 +5,15 @@ export type ServerSettings =
   | { kind: 'server'; url: string; key: string }
   | { kind: 'faulty'; fault: SettingsFault };
 
-function isHttpUrl(text: string): boolean {
+/** A Supabase project's address, or null when `text` is not one. */
+export function readProjectUrl(text: string): string | null {
   try {
-    return /^https?:\/\/[^\s?#]+$/i.test(text) && new URL(text).username === '';
+    if (!/^https?:\/\/[^\s?#]+$/i.test(text) || new URL(text).username !== '') return null;
   } catch {
-    return false;
+    return null;
   }
+  // The REST endpoint is often copied in place of the project's address. The SDK adds that path.
+  return text.replace(/\/rest\/v1\/?$/, '');
 }
 
 /** The older kind of key is a JWT that names its role. */
@@ -28,9 +31,9 @@ export function readServerSettings(url: string | null, key: string | null): Serv
   const faulty = (fault: SettingsFault): ServerSettings => ({ kind: 'faulty', fault });
   if (!url) return key ? faulty('noUrl') : { kind: 'sample' };
   if (!key) return faulty('noKey');
-  if (!isHttpUrl(url)) return faulty('badUrl');
+  const projectUrl = readProjectUrl(url);
+  if (!projectUrl) return faulty('badUrl');
   if (!/^[\w.-]+$/.test(key)) return faulty('badKey');
   if (isSecretKey(key)) return faulty('secretKey');
-  // The REST endpoint is often copied in place of the project's address. The SDK adds that path.
-  return { kind: 'server', url: url.replace(/\/rest\/v1\/?$/, ''), key };
+  return { kind: 'server', url: projectUrl, key };
 }

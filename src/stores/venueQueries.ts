@@ -17,6 +17,7 @@ import { fetchStatus, type VenueStatus } from '@/services/venueService';
 import type { VenueListing, VenueMap } from '@/types/venue';
 
 import { forgetContent, loseAccess, noteRestricted, tokenFor } from './accessStore';
+import { pendingLink, setPendingLink } from './entryStore';
 import { notify } from './noticeStore';
 
 export const useDownloadStore = create(() => ({ percent: 0 }));
@@ -125,7 +126,10 @@ async function openSampleNews(locationId: string): Promise<LiveNews['ids']> {
 function actOnRefusal(locationId: string, error: unknown): void {
   const kind = failureKind(error);
   if (kind === 'denied') loseAccess(locationId);
-  if (kind !== 'gone' || !hasServer) return;
+  if (kind !== 'gone') return;
+  // A dead link must not take over the next launch.
+  if (pendingLink()?.locationId === locationId) setPendingLink(null);
+  if (!hasServer) return;
   hold(heldMap(locationId), null);
   hold(heldNews(locationId), null);
   forgetContent(locationId);

@@ -16,8 +16,15 @@ export function DownloadPage({ locationId }: { locationId: string }): ReactEleme
   const percent = useDownloadStore((download) => download.percent);
   const title = t('venues.download.title');
   useAnnouncement(title, 500);
+  const cancel = (
+    <ActionButton
+      look="outline"
+      label={t('common.cancel')}
+      onPress={() => leaveVenue(locationId)}
+    />
+  );
   return (
-    <Page kind="root" scrolls>
+    <Page kind="root" scrolls footer={cancel}>
       <BlankSlate icon={MapIcon} title={title} body={t('venues.download.body')}>
         <View
           accessible
@@ -30,11 +37,6 @@ export function DownloadPage({ locationId }: { locationId: string }): ReactEleme
         >
           <View style={[styles.fill, { width: `${percent}%` }]} />
         </View>
-        <ActionButton
-          look="outline"
-          label={t('common.cancel')}
-          onPress={() => leaveVenue(locationId)}
-        />
       </BlankSlate>
     </Page>
   );

@@ -16,15 +16,22 @@ interface LoadFailurePageProps {
 
 export function LoadFailurePage({ locationId, failure }: LoadFailurePageProps): ReactElement {
   const { t } = useTranslation();
+  const gone = failure === 'gone';
+  const actions = (
+    <>
+      {!gone && (
+        <ActionButton label={t('common.retry')} onPress={() => void refreshVenue(locationId)} />
+      )}
+      <ActionButton
+        look={gone ? 'solid' : 'quiet'}
+        label={t('venues.chooseAnother')}
+        onPress={() => leaveVenue(locationId)}
+      />
+    </>
+  );
   return (
-    <Page kind="root" scrolls>
-      <FailureSlate failure={failure} onRetry={() => void refreshVenue(locationId)}>
-        <ActionButton
-          look={failure === 'gone' ? 'solid' : 'quiet'}
-          label={t('venues.chooseAnother')}
-          onPress={() => leaveVenue(locationId)}
-        />
-      </FailureSlate>
+    <Page kind="root" scrolls footer={actions}>
+      <FailureSlate failure={failure} />
     </Page>
   );
 }

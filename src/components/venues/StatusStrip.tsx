@@ -12,7 +12,7 @@ export function StatusStrip({ badge, text }: { badge: string; text: string }): R
   return (
     <View style={styles.strip}>
       <Tag icon={WifiOff} label={badge} colour="warning" />
-      <Txt variant="caption" style={styles.text}>
+      <Txt variant="caption" maxFontSizeMultiplier={1.5} style={styles.text}>
         {text}
       </Txt>
     </View>

@@ -28,13 +28,19 @@ const ICONS: Record<VenueType, LucideIcon> = {
 
 interface VenueRowProps {
   listing: VenueListing;
+  /** It has a copy on the device. */
+  kept: boolean;
   onPress: (listing: VenueListing) => void;
 }
 
-export function VenueRow({ listing, onPress }: VenueRowProps): ReactElement {
+export function VenueRow({ listing, kept, onPress }: VenueRowProps): ReactElement {
   const { t } = useTranslation();
   const details = [t(`venues.types.${listing.type}`), listing.city].filter(Boolean);
-  const marks = [listing.restricted && t('venues.restricted'), !hasServer && t('venues.sample')];
+  const marks = [
+    listing.restricted && t('venues.restricted'),
+    kept && t('venues.picker.downloaded'),
+    !hasServer && t('venues.sample'),
+  ];
   return (
     <Pressable
       role="button"
@@ -50,6 +56,11 @@ export function VenueRow({ listing, onPress }: VenueRowProps): ReactElement {
             {details.join(' · ')}
           </Txt>
           <SampleTag />
+          {kept && (
+            <Txt variant="caption" colour="success">
+              {t('venues.picker.downloaded')}
+            </Txt>
+          )}
         </View>
       </View>
       <Glyph icon={listing.restricted ? Lock : ChevronRight} colour="inkSoft" />

@@ -22,7 +22,8 @@ export const venues = {
     filter: 'Filter locations',
     hint: 'Name or city',
     noMatch: 'No equipped location matches.',
-    kept: 'Locations you have opened before',
+    kept: 'Downloaded locations only',
+    downloaded: 'Downloaded',
   },
   download: {
     title: 'Downloading the map',
@@ -31,7 +32,7 @@ export const venues = {
   failure: {
     unreachable: {
       title: 'No connection',
-      body: 'The server could not be reached. A location needs a connection the first time only.',
+      body: 'A location needs a connection only the first time you open it.',
     },
     server: {
       title: 'The server did not answer properly',
