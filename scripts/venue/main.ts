@@ -29,6 +29,11 @@ const COMMANDS = new Map(
       does: 'Lists what the Search screen would.',
       load: () => import('./search'),
     },
+    route: {
+      usage: 'FILE FROM TO [FROM TO…] [--accessible] [--json]',
+      does: 'Lists the steps between two space ids.',
+      load: () => import('./route'),
+    },
   }),
 );
 

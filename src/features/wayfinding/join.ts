@@ -1,3 +1,4 @@
+import { venuePlane } from '@/features/floor-plan/floorShapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { groupBy } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
@@ -10,8 +11,8 @@ import type { Terminal } from './graph/dijkstra';
 import { connectedParts, networkOf } from './graph/network';
 import { floorPoint, reversed, type Leg } from './legs';
 import { perFloor } from './perFloor';
-import { between, distance, nearestShare, planeOf } from './vectors';
-import { inSight } from './walls';
+import { between, distance, nearestShare } from './vectors';
+import { inSight, wallsOn } from './walls';
 
 /** A way between an endpoint and a node, with its legs in walking order. */
 export interface Join extends Terminal {
@@ -41,7 +42,7 @@ const partsOf = perVenue((map) => connectedParts(networkOf(map), () => true));
 
 const lanesOn = perFloor((map, floorId) => {
   const network = networkOf(map);
-  const plane = planeOf(map);
+  const plane = venuePlane(map);
   const lanes: Lane[] = [];
   const here = (node: number): boolean => map.graphNodes[node]!.floorId === floorId;
   const place = (node: number): PlanePoint => plane.project(map.graphNodes[node]!.point);
@@ -63,7 +64,7 @@ const lanesOn = perFloor((map, floorId) => {
 
 /** The best foothold on each connected part nearby, so that a cut-off island traps no one. */
 function footholds(map: VenueMap, { floorId, point }: FloorPoint): Foothold[] {
-  const plane = planeOf(map);
+  const plane = venuePlane(map);
   const spot = plane.project(point);
   const all = lanesOn(map, floorId).map((lane) => {
     const share = nearestShare(lane.a, lane.b, spot);
@@ -75,7 +76,7 @@ function footholds(map: VenueMap, { floorId, point }: FloorPoint): Foothold[] {
 
   return Array.from(groupBy(nearby, ({ lane }) => partsOf(map)[lane.from]).values(), (options) => {
     const { lane, share, foot, metres } =
-      options.find((option) => inSight(map, floorId, spot, option.foot)) ?? options[0]!;
+      options.find((option) => inSight(wallsOn(map, floorId), spot, option.foot)) ?? options[0]!;
     const to = { floorId, point: plane.unproject(foot) };
     return { lane, share, approach: { from: { floorId, point }, to, metres, edge: null } };
   });

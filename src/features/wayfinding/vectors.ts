@@ -1,10 +1,4 @@
-import { planeAround, type PlanePoint } from '@/features/geometry/plane';
-import { perVenue } from '@/features/venue-index/perVenue';
-
-/** The one plane on which a location's routes, walls and landmarks are compared. */
-export const planeOf = perVenue((map) =>
-  planeAround(map.graphNodes[0]?.point ?? { lat: 0, lon: 0 }),
-);
+import type { PlanePoint } from '@/features/geometry/plane';
 
 export const distance = (a: PlanePoint, b: PlanePoint): number => Math.hypot(b.x - a.x, b.y - a.y);
 
@@ -32,3 +26,20 @@ export const bearing = (from: PlanePoint, to: PlanePoint): number =>
 /** The turn from one bearing to another, from -180 (left) to 180 (right). */
 export const angleBetween = (before: number, after: number): number =>
   ((after - before + 540) % 360) - 180;
+
+/** The point `metres` along a bearing. */
+export const moved = ({ x, y }: PlanePoint, heading: number, metres: number): PlanePoint => ({
+  x: x + metres * Math.sin((heading * Math.PI) / 180),
+  y: y + metres * Math.cos((heading * Math.PI) / 180),
+});
+
+/** Where `point` lies for someone at `from` who faces `heading`. `right` is negative to the left. */
+export function seenFrom(
+  from: PlanePoint,
+  heading: number,
+  point: PlanePoint,
+): { ahead: number; right: number } {
+  const angle = ((bearing(from, point) - heading) * Math.PI) / 180;
+  const metres = distance(from, point);
+  return { ahead: metres * Math.cos(angle), right: metres * Math.sin(angle) };
+}

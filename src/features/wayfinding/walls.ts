@@ -1,67 +1,71 @@
+import { shapesOf, type PlanShape } from '@/features/floor-plan/floorShapes';
+import { boundsOf, overlap } from '@/features/floor-plan/shapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { floorsById, planFeatures } from '@/features/venue-index/lookups';
-import type { PlanFeature, VenueMap } from '@/types/venue';
 
-import { Grid } from './grid';
 import { perFloor } from './perFloor';
-import { distance, leftness, planeOf } from './vectors';
-
-type Shape = PlanFeature['properties'];
-
-interface Wall {
-  a: PlanePoint;
-  b: PlanePoint;
-  shape: Shape;
-}
+import { bearing, between, distance, leftness, nearestShare } from './vectors';
 
 /** A door's node is surveyed on its wall, give or take this much. */
-const DOORWAY_M = 0.6;
+export const DOORWAY_M = 0.6;
 
-const wallsOn = perFloor((map, floorId) => {
-  const plane = planeOf(map);
-  const walls = new Grid<Wall>();
-  for (const { geometry, properties: shape } of planFeatures(map, floorsById(map).get(floorId)!)) {
-    // Corridors and ramps open onto each other; the rooms and outline beside them are the walls.
-    if (shape.kind === 'corridor' || shape.kind === 'ramp') continue;
-    const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-    for (const ring of rings) {
-      const corners = ring.map((corner) => plane.project({ lon: corner[0], lat: corner[1] }));
-      corners.forEach((b, index) => {
-        const a = corners[index - 1];
-        if (a) walls.add({ a, b, shape }, a, b);
-      });
-    }
-  }
-  return walls;
-});
+/** Corridors and ramps open onto each other; the rooms and outline beside them are the walls. */
+export const wallsOn = perFloor((map, floorId) =>
+  shapesOf(
+    map,
+    planFeatures(map, floorsById(map).get(floorId)!).filter(
+      ({ properties: { kind } }) => kind !== 'corridor' && kind !== 'ramp',
+    ),
+  ),
+);
 
-/** The walls that a straight line passes through, each with its distance from the line's start. */
-export function wallsCrossed(
-  map: VenueMap,
-  floorId: string,
-  from: PlanePoint,
-  to: PlanePoint,
-): { shape: Shape; metres: number }[] {
-  const crossed = [];
-  for (const { a, b, shape } of wallsOn(map, floorId).near(from, to, 0)) {
-    const start = leftness(a, b, from);
-    const end = leftness(a, b, to);
-    if (start > 0 === end > 0 || leftness(from, to, a) > 0 === leftness(from, to, b) > 0) continue;
-    crossed.push({ shape, metres: (distance(from, to) * start) / (start - end) });
-  }
-  return crossed;
+function someWall({ rings }: PlanShape, test: (a: PlanePoint, b: PlanePoint) => boolean): boolean {
+  return rings.some((ring) => ring.some((b, at) => test(ring[at - 1] ?? ring[ring.length - 1]!, b)));
 }
 
-/** Whether no wall hides `to`, other than those of the space that it belongs to. */
+/** Whether no wall lies between two points. Either of them may stand in a doorway. */
 export function inSight(
-  map: VenueMap,
-  floorId: string,
+  walls: readonly PlanShape[],
   from: PlanePoint,
   to: PlanePoint,
-  spaceId?: string,
+  seeThrough?: (shape: PlanShape) => boolean,
 ): boolean {
-  const doorway = distance(from, to) - DOORWAY_M;
-  return wallsCrossed(map, floorId, from, to).every(
-    ({ shape, metres }) => metres > doorway || (spaceId !== undefined && shape.spaceId === spaceId),
+  const bounds = boundsOf([from, to]);
+  const length = distance(from, to);
+  const blocks = (a: PlanePoint, b: PlanePoint): boolean => {
+    const start = leftness(a, b, from);
+    const end = leftness(a, b, to);
+    if (start > 0 === end > 0 || leftness(from, to, a) > 0 === leftness(from, to, b) > 0) {
+      return false;
+    }
+    const metres = (length * start) / (start - end);
+    return metres > DOORWAY_M && metres < length - DOORWAY_M;
+  };
+  return !walls.some(
+    (shape) => overlap(shape.bounds, bounds) && !seeThrough?.(shape) && someWall(shape, blocks),
   );
+}
+
+export interface WallPoint {
+  point: PlanePoint;
+  metres: number;
+  /** The bearing that leads straight through the wall into its shape. */
+  inward: number;
+}
+
+export function nearestWall(shapes: readonly PlanShape[], from: PlanePoint): WallPoint | null {
+  let nearest: WallPoint | null = null;
+  for (const ring of shapes.flatMap((shape) => shape.rings)) {
+    let a = ring[ring.length - 1]!;
+    for (const b of ring) {
+      const point = between(a, b, nearestShare(a, b, from));
+      const metres = distance(from, point);
+      if (distance(a, b) > 0 && (!nearest || metres < nearest.metres)) {
+        // Rings are wound with their inside on the left.
+        nearest = { point, metres, inward: bearing(a, b) - 90 };
+      }
+      a = b;
+    }
+  }
+  return nearest;
 }

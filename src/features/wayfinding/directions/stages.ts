@@ -11,7 +11,7 @@ export interface Stage {
 }
 
 /** Anything shorter would read "0 m". */
-export const SHORTEST_STEP_M = 0.5;
+const SHORTEST_STEP_M = 0.5;
 
 export const startFloorOf = (stage: Stage): string => stage.legs[0]!.from.floorId;
 export const endFloorOf = (stage: Stage): string => stage.legs[stage.legs.length - 1]!.to.floorId;
@@ -36,13 +36,17 @@ function mergeAlike(stages: Stage[]): Stage[] {
   return merged;
 }
 
-/** Hands each stage that is too short to be a step to the one after it, or the last to the one before. */
+/** A single stair or a narrow door is announced however short it is. */
+const isSliver = ({ kind, legs, ride }: Stage): boolean =>
+  !ride && lengthOf(legs) < SHORTEST_STEP_M && (kind === 'walk' || !hasBarrier(legs));
+
+/** Hands each sliver to the stage after it, or the last to the one before. */
 function absorbSlivers(stages: Stage[]): Stage[] {
   const kept: Stage[] = [];
   let carried: Leg[] = [];
   for (const stage of stages) {
     carried = carried.concat(stage.legs);
-    if (!stage.ride && lengthOf(stage.legs) < SHORTEST_STEP_M) continue;
+    if (isSliver(stage)) continue;
     kept.push({ ...stage, legs: carried });
     carried = [];
   }

@@ -1,41 +1,38 @@
 import type { TFunction } from 'i18next';
 
-import { floorsById, spacesById } from '@/features/venue-index/lookups';
+import { spacesById } from '@/features/venue-index/lookups';
 import type { Endpoint, RouteStep } from '@/types/route';
-import type { VenueMap } from '@/types/venue';
+import type { Space, VenueMap } from '@/types/venue';
 
-import { hasBarrier, lengthOf, tidy, type Leg } from '../legs';
-import { endFloorOf, splitIntoStages, startFloorOf } from './stages';
+import { hasBarrier, tidy, type Leg } from '../legs';
+import { instruct } from './instruct';
+import { phrase } from './phrase';
+import { directionOf } from './runs';
+import { splitIntoStages } from './stages';
 
+/** Legs are grouped into stages, each stage becomes an instruction, and that is put into words. */
 export function writeSteps(
   map: VenueMap,
   legs: Leg[],
-  _from: Endpoint,
+  from: Endpoint,
   to: Endpoint,
   t: TFunction,
 ): RouteStep[] {
-  const destination =
-    to.kind === 'space' ? spacesById(map).get(to.spaceId)!.name : t('directions.spot');
-  return splitIntoStages(legs).map((stage, index, stages) => {
-    const start = floorsById(map).get(startFloorOf(stage))!;
-    const end = floorsById(map).get(endFloorOf(stage))!;
-    const next = stages[index + 1];
-    const distanceM = tidy(lengthOf(stage.legs));
-    const rise = stage.ride && start.buildingId === end.buildingId ? end.level - start.level : 0;
+  const spaceAt = (endpoint: Endpoint): Space | null =>
+    endpoint.kind === 'space' ? spacesById(map).get(endpoint.spaceId)! : null;
+  const stages = splitIntoStages(legs);
+  return instruct(map, stages, spaceAt(from), spaceAt(to)).map((instruction, index) => {
+    const stage = stages[index]!;
+    const { text, cues } = phrase(map, instruction, t);
     return {
-      text: stage.ride
-        ? t(`directions.ride.${stage.kind}`, { floor: end.label })
-        : t('directions.walk', {
-            metres: Math.round(distanceM),
-            goal: next ? t(`directions.way.${next.kind}`) : destination,
-          }),
-      floorId: end.id,
-      distanceM,
+      text,
+      floorId: instruction.to.id,
+      distanceM: tidy(instruction.metres),
       kind: stage.kind,
       floorChange: stage.ride !== null,
-      direction: rise > 0 ? 'up' : rise < 0 ? 'down' : null,
+      direction: directionOf(map, stage.ride),
       barrier: hasBarrier(stage.legs),
-      cues: [],
+      cues,
       path: [stage.legs[0]!.from].concat(stage.legs.map((leg) => leg.to)),
     };
   });

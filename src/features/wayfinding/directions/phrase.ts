@@ -1,0 +1,135 @@
+import type { TFunction } from 'i18next';
+
+import { buildingsById } from '@/features/venue-index/lookups';
+import type { Cue } from '@/types/route';
+import type { Floor, Space, VenueMap } from '@/types/venue';
+
+import type { Bend, Goal, Hint, Instruction } from './instruction';
+import type { Landmark } from './sights';
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+/** "Great Hall" takes an article. "Hall 2", "Hall B", "The Hub" and "Joe's" do not. */
+const PLAIN_NAME = /^(?!the )([a-zà-ÿ&-]+ )*[a-zà-ÿ-]{3,}$/i;
+const AT_ONCE_M = 3;
+
+const whole = (metres: number): number => Math.max(1, Math.round(metres));
+
+const buildingName = (map: VenueMap, floor: Floor): string =>
+  buildingsById(map).get(floor.buildingId)!.name;
+
+function landmarkName(landmark: Landmark, t: TFunction): string {
+  if (typeof landmark === 'string') return t(`directions.way.${landmark}`);
+  const { name, isLandmark } = landmark;
+  return isLandmark && PLAIN_NAME.test(name) ? t('directions.landmark', { name }) : name;
+}
+
+const withDoorCode = ({ name, code }: Space, t: TFunction): string =>
+  code && !name.includes(code) ? t('directions.coded', { name, code }) : name;
+
+function goalName(map: VenueMap, goal: Goal, t: TFunction): string {
+  if (goal.type === 'space') return withDoorCode(goal.space, t);
+  if (goal.type === 'spot') return t('directions.spot');
+  if (goal.type === 'nextFlight') {
+    return t(`directions.next.${goal.kind === 'stairs' || goal.kind === 'escalator' ? goal.kind : 'ramp'}`);
+  }
+  const { kind, from, to } = goal;
+  const way = t(`directions.way.${kind}`);
+  if (from.buildingId !== to.buildingId) {
+    return t('directions.wayTo', { way, place: buildingName(map, to) });
+  }
+  return kind === 'walk' && from !== to ? t('directions.wayTo', { way, place: to.label }) : way;
+}
+
+function manoeuvre(turn: Bend, then: Bend | null, landmark: Landmark | null, t: TFunction): string {
+  const bare = t(`directions.turn.${turn}`);
+  const first = landmark
+    ? t('directions.cue.turnAt', { turn: bare, place: landmarkName(landmark, t) })
+    : bare;
+  if (!then) return first;
+  const second = t(`directions.secondTurn.${then}`);
+  return t(then === turn ? 'directions.cue.sameTwice' : 'directions.cue.twoTurns', { first, second });
+}
+
+function hintText(hint: Hint, goal: string, t: TFunction): string {
+  switch (hint.type) {
+    case 'towards':
+    case 'outOf':
+      return t(`directions.cue.${hint.type}`, { place: landmarkName(hint.landmark, t) });
+    case 'turnAtOnce':
+      return t('directions.cue.turnAtOnce', {
+        way: t(`directions.way.${hint.past}`),
+        action: manoeuvre(hint.turn, hint.then, null, t),
+      });
+    case 'turn':
+      return t('directions.cue.turn', {
+        metres: whole(hint.afterM),
+        action: manoeuvre(hint.turn, hint.then, hint.landmark, t),
+      });
+    case 'pass':
+      return t(`directions.cue.pass.${hint.side ?? 'beside'}`, {
+        metres: whole(hint.afterM),
+        place: landmarkName(hint.landmark, t),
+      });
+    case 'reach':
+      return t(hint.afterM < AT_ONCE_M ? 'directions.cue.reachAtOnce' : 'directions.cue.reach', {
+        metres: whole(hint.afterM),
+        goal,
+        side: t(`directions.side.${hint.side}`),
+      });
+  }
+}
+
+const isDestination = ({ type }: Goal): boolean => type === 'space' || type === 'spot';
+
+function action(instruction: Instruction, goal: string, t: TFunction): string {
+  const { kind, ride, walk, to } = instruction;
+  const metres = whole(instruction.metres);
+  if (ride) {
+    const step = t(`directions.ride.${kind}`, { floor: to.label });
+    const run = kind === 'lift' ? 'lift' : 'onFoot';
+    if (ride.until) return t(`directions.carryOn.${run}`, { step, floor: ride.until.label });
+    return ride.endsRun && kind === 'lift' ? t('directions.getOut', { step }) : step;
+  }
+  if (!walk) {
+    const way = kind as 'stairs' | 'escalator' | 'ramp' | 'door';
+    return t(`directions.onOneFloor.${way}`, { metres, floor: to.label });
+  }
+
+  const saidByCue = walk.hints.some(({ type }) => type === 'reach');
+  const side = isDestination(instruction.goal) || (!saidByCue && walk.side !== 'ahead') ? walk.side : null;
+  const step = side
+    ? t('directions.walkToSide', { metres, goal, side: t(`directions.side.${side}`) })
+    : t('directions.walk', { metres, goal });
+  if (walk.compass === null) return step;
+  const point = COMPASS[(Math.round(walk.compass / 45) + 8) % 8]!;
+  return t('directions.head', { compass: t(`finder.landmark.compass.${point}`), step });
+}
+
+function stepText(map: VenueMap, instruction: Instruction, goal: string, t: TFunction): string {
+  const { kind, from, to, ride, walk } = instruction;
+  let step = action(instruction, goal, t);
+  if (from.buildingId !== to.buildingId) {
+    const names = { from: buildingName(map, from), to: buildingName(map, to) };
+    step =
+      ride || walk
+        ? t('directions.changeBuilding', { ...names, step })
+        : t('directions.changeBuildingBy', { ...names, way: t(`directions.way.${kind}`) });
+  } else if (from !== to && !ride) step = t('directions.changeWing', { floor: to.label, step });
+  return !walk && isDestination(instruction.goal) ? t('directions.endsAt', { step, goal }) : step;
+}
+
+export function phrase(
+  map: VenueMap,
+  instruction: Instruction,
+  t: TFunction,
+): { text: string; cues: Cue[] } {
+  const goal = goalName(map, instruction.goal, t);
+  return {
+    text: stepText(map, instruction, goal, t),
+    cues: (instruction.walk?.hints ?? []).map((hint) => ({
+      turn: 'turn' in hint ? hint.turn : 'straight',
+      text: hintText(hint, goal, t),
+      point: hint.point,
+    })),
+  };
+}

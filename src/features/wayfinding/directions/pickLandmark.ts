@@ -1,0 +1,122 @@
+import type { PlanShape } from '@/features/floor-plan/floorShapes';
+import type { PlanePoint } from '@/features/geometry/plane';
+
+import { bearing, distance, seenFrom } from '../vectors';
+import { inSight } from '../walls';
+import { bearingOver, markAt, type Line, type Mark } from './line';
+import { atItsWall, type Landmark, type Sight } from './sights';
+
+/** What stands round one walk. */
+export interface Surroundings {
+  walls: PlanShape[];
+  sights: Sight[];
+  /** What the walk leaves and leads to: naming those, or their like, on the way would mislead. */
+  ownNames: string[];
+}
+
+/** How near the walker comes to something that they "pass". */
+const BESIDE_M = { door: 4, prominent: 7 };
+const NAMESAKE_M = 20;
+/** Stops this close together are one bank of lifts or escalators. */
+const BANK_M = 6;
+const READABLE_M = 30;
+/** A reassurance is of no use this near to another cue. */
+const QUIET_M = 15;
+
+const isProminent = ({ landmark }: Sight): boolean =>
+  typeof landmark !== 'string' && landmark.isLandmark;
+
+const reachOf = (sight: Sight): number => (isProminent(sight) ? BESIDE_M.prominent : BESIDE_M.door);
+
+function isVisible({ walls }: Surroundings, from: PlanePoint, { landmark, point }: Sight): boolean {
+  return inSight(walls, from, point, (shape) =>
+    typeof landmark === 'string' ? shape.kind === landmark : shape.spaceId === landmark.id,
+  );
+}
+
+function isUnmistakable({ sights, ownNames }: Surroundings, from: PlanePoint, sight: Sight): boolean {
+  const range = distance(from, sight.point) + NAMESAKE_M;
+  const isAnother = ({ landmark, point }: Sight): boolean =>
+    typeof landmark === 'string' ? distance(point, sight.point) > BANK_M : landmark !== sight.landmark;
+  return (
+    !ownNames.includes(sight.name) &&
+    !sights.some(
+      (other) => other.name === sight.name && distance(from, other.point) < range && isAnother(other),
+    )
+  );
+}
+
+/** A sight's worth as a cue, lowest first, and where the walker is to see it from. */
+type Rating = { rank: number; from: Mark } | null;
+
+function best(
+  around: Surroundings,
+  rate: (sight: Sight) => Rating,
+): { sight: Sight; from: Mark } | undefined {
+  return around.sights
+    .filter(rate)
+    .flatMap((door) => {
+      const sight = atItsWall(around.walls, door);
+      const rating = rate(sight);
+      return rating ? [{ sight, ...rating }] : [];
+    })
+    .sort((a, b) => a.rank - b.rank)
+    .find(({ sight, from }) => isUnmistakable(around, from, sight) && isVisible(around, from, sight));
+}
+
+export function landmarkAt(around: Surroundings, corner: Mark): Landmark | null {
+  const found = best(around, (sight) => {
+    const share = distance(corner, sight.point) / reachOf(sight);
+    return share <= 1 ? { rank: share - (isProminent(sight) ? 0.5 : 0), from: corner } : null;
+  });
+  return found?.sight.landmark ?? null;
+}
+
+/** Something to aim at along the straight from `start` to `end`. */
+export function landmarkAhead(around: Surroundings, start: Mark, end: Mark): Landmark | null {
+  const heading = bearing(start, end);
+  const farthest = Math.min(distance(start, end) + BESIDE_M.door, READABLE_M);
+  const found = best(around, (sight) => {
+    const { ahead, right } = seenFrom(start, heading, sight.point);
+    const aside = Math.abs(right);
+    if (ahead < Math.max(3, 1.5 * aside) || ahead > farthest || aside > reachOf(sight)) return null;
+    const alsoBehind = around.sights.some(
+      (other) =>
+        typeof sight.landmark !== 'string' &&
+        other.landmark === sight.landmark &&
+        seenFrom(start, heading, other.point).ahead < 1,
+    );
+    return alsoBehind ? null : { rank: isProminent(sight) ? ahead / 3 : ahead, from: start };
+  });
+  return found?.sight.landmark ?? null;
+}
+
+export interface Passing {
+  landmark: Landmark;
+  mark: Mark;
+  side: 'left' | 'right' | null;
+}
+
+/** Something to confirm the way by, towards the middle of a long stretch. */
+export function landmarkPassed(
+  around: Surroundings,
+  line: Line,
+  start: Mark,
+  end: Mark,
+): Passing | null {
+  const heading = bearing(start, end);
+  const length = distance(start, end);
+  const found = best(around, (sight) => {
+    const { ahead } = seenFrom(start, heading, sight.point);
+    if (ahead < QUIET_M || ahead > length - QUIET_M || !isProminent(sight)) return null;
+    const from = markAt(line, start.at + ((end.at - start.at) * ahead) / length);
+    const isPassed = distance(from, sight.point) <= reachOf(sight);
+    return isPassed ? { rank: Math.abs(ahead - length / 2), from } : null;
+  });
+  if (!found) return null;
+  const { sight, from } = found;
+  const facing = bearingOver(line, from.at - 2, from.at + 2) ?? heading;
+  const { right } = seenFrom(from, facing, sight.point);
+  const side = Math.abs(right) < 0.8 ? null : right < 0 ? 'left' : 'right';
+  return { landmark: sight.landmark, mark: from, side };
+}
