@@ -47,7 +47,9 @@ export async function run(args: string[]): Promise<void> {
   const spaces = spacesById(map);
   const unknown = ids.find((id) => !spaces.has(id));
   if (unknown !== undefined) {
-    throw new Error(`No space has the id "${unknown}". "venue search" lists spaces with their ids.`);
+    throw new Error(
+      `No space has the id "${unknown}". "venue search" lists spaces with their ids.`,
+    );
   }
 
   const endpoint = (spaceId: string): Endpoint => ({ kind: 'space', spaceId });

@@ -1,5 +1,5 @@
 import { shapesOf, type PlanShape } from '@/features/floor-plan/floorShapes';
-import { boundsOf, overlap } from '@/features/floor-plan/shapes';
+import { boundsOf, contains, overlap, type Shape } from '@/features/floor-plan/shapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { floorsById, planFeatures } from '@/features/venue-index/lookups';
 
@@ -19,8 +19,13 @@ export const wallsOn = perFloor((map, floorId) =>
   ),
 );
 
+export const isInside = (shapes: readonly Shape[], point: PlanePoint): boolean =>
+  shapes.some((shape) => contains(shape, point));
+
 function someWall({ rings }: PlanShape, test: (a: PlanePoint, b: PlanePoint) => boolean): boolean {
-  return rings.some((ring) => ring.some((b, at) => test(ring[at - 1] ?? ring[ring.length - 1]!, b)));
+  return rings.some((ring) =>
+    ring.some((b, at) => test(ring[at - 1] ?? ring[ring.length - 1]!, b)),
+  );
 }
 
 /** Whether no wall lies between two points. Either of them may stand in a doorway. */

@@ -65,6 +65,7 @@ export const directions = {
     turnAt: '{{turn}} at {{place}}',
     twoTurns: '{{first}}, then {{second}}',
     sameTwice: '{{first}}, then {{second}} again',
+    onward: '{{turn}} and continue for {{metres}} m',
     pass: {
       beside: 'After {{metres}} m, pass {{place}}',
       left: 'After {{metres}} m, pass {{place}} on your left',

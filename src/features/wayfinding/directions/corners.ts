@@ -17,12 +17,17 @@ export const CLOSE_M = 4.5;
 
 const WOBBLE_M = 0.6;
 const STRIDES_M = 2.5;
-const CUT_CORNER_M = 8;
+const CUT_CORNER_M = 6;
+const SWEEP_M = 10;
 /** A shift sideways that nobody takes for two turns: anywhere, and where nothing is in the way. */
-const SIDESTEP_M = { anywhere: 1.5, inTheOpen: 3.5 };
+const SIDESTEP_M = { anywhere: 1.5, inTheOpen: 4 };
 const DEGREES = { bend: 22, slight: 32, full: 60, sharp: 130, back: 165 };
 
 const isSlight = ({ angle }: Corner): boolean => Math.abs(angle) < DEGREES.full;
+
+/** Whether two corners go into one phrase. */
+export const followsClosely = (first: Corner, second: Corner | undefined): boolean =>
+  !!second && second.at - first.at <= (isSlight(first) && isSlight(second) ? SWEEP_M : CLOSE_M);
 
 export function turnOf(angle: number): Exclude<Turn, 'straight'> {
   const side = angle < 0 ? 'left' : 'right';
@@ -59,7 +64,8 @@ function blur(line: Line, walls: readonly PlanShape[], a: Corner, b: Corner): nu
   const unnoticed =
     shift < SIDESTEP_M.anywhere ||
     (isSlight(a) && isSlight(b)) ||
-    (walls.length > 0 && inSight(walls, markAt(line, a.at - CLOSE_M), markAt(line, b.at + CLOSE_M)));
+    (walls.length > 0 &&
+      inSight(walls, markAt(line, a.at - CLOSE_M), markAt(line, b.at + CLOSE_M)));
   return unnoticed ? shift : Infinity;
 }
 

@@ -2,7 +2,7 @@ import { floorsById } from '@/features/venue-index/lookups';
 import type { Floor, Space, VenueMap } from '@/types/venue';
 
 import { lengthOf } from '../legs';
-import { describeWalk } from './describeWalk';
+import { describeWalk, PLAIN_WALK } from './describeWalk';
 import type { Goal, Instruction } from './instruction';
 import { circlesStairwell, continuation } from './runs';
 import { endFloorOf, startFloorOf, type Stage } from './stages';
@@ -40,9 +40,14 @@ export function instruct(
   function walkOf(stage: Stage, index: number): Instruction['walk'] {
     const before = stages[index - 1];
     const after = stages[index + 1];
-    return isLanding(index) && circlesStairwell(before!, stage, after!)
-      ? { hints: [], compass: null, side: null }
-      : describeWalk(map, stage, before ?? start, after ?? end);
+    if (isLanding(index) && circlesStairwell(before!, stage, after!)) return PLAIN_WALK;
+    // A door may have no extent on the plan; the walker still faces the way that they came.
+    const approach = before && !before.ride ? stages[index - 2] : undefined;
+    const behind =
+      before && approach && !approach.ride
+        ? { ...before, legs: approach.legs.concat(before.legs) }
+        : before;
+    return describeWalk(map, stage, behind ?? start, after ?? end);
   }
 
   return stages.map((stage, index) => ({

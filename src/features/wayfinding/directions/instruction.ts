@@ -6,12 +6,21 @@ import type { Landmark } from './sights';
 export type Side = 'left' | 'right';
 export type Bend = Exclude<Turn, 'straight'>;
 
+export interface Manoeuvre {
+  turn: Bend;
+  /** A turn that follows so closely that it shares the phrase. */
+  second: Bend | null;
+  landmark?: Landmark | null;
+  /** What is left of the walk, where no later cue measures it. */
+  onwardM?: number;
+}
+
 /** One thing to do or notice on a walk. `afterM` counts from the cue before it. */
 export type Hint = { point: Point } & (
   | { type: 'towards'; landmark: Landmark }
   | { type: 'outOf'; landmark: Landmark }
-  | { type: 'turnAtOnce'; past: EdgeKind; turn: Bend; then: Bend | null }
-  | { type: 'turn'; afterM: number; turn: Bend; then: Bend | null; landmark: Landmark | null }
+  | ({ type: 'turnAtOnce'; past: EdgeKind } & Manoeuvre)
+  | ({ type: 'turn'; afterM: number } & Manoeuvre)
   | { type: 'pass'; afterM: number; landmark: Landmark; side: Side | null }
   | { type: 'reach'; afterM: number; side: Side }
 );

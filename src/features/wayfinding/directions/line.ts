@@ -1,8 +1,10 @@
+import type { Shape } from '@/features/floor-plan/shapes';
 import type { Plane, PlanePoint } from '@/features/geometry/plane';
 import { firstWhere } from '@/features/venue-index/firstWhere';
 
 import type { Leg } from '../legs';
 import { bearing, between, distance } from '../vectors';
+import { isInside } from '../walls';
 
 /** A point of a walk, and how many metres of it lie behind. */
 export interface Mark extends PlanePoint {
@@ -13,11 +15,15 @@ export type Line = readonly Mark[];
 
 /** Over less ground than this, a line points nowhere in particular. */
 const SHORTEST_BEARING_M = 0.3;
+const PROBE_M = 0.25;
+const DEEPEST_M = 40;
 
 export function lineOf(plane: Plane, legs: readonly Leg[]): Line {
   let at = 0;
   const start = { ...plane.project(legs[0]!.from.point), at };
-  return [start].concat(legs.map((leg) => ({ ...plane.project(leg.to.point), at: (at += leg.metres) })));
+  return [start].concat(
+    legs.map((leg) => ({ ...plane.project(leg.to.point), at: (at += leg.metres) })),
+  );
 }
 
 export const endOf = (line: Line): Mark => line[line.length - 1]!;
@@ -34,4 +40,27 @@ export function bearingOver(line: Line, from: number, to: number): number | null
   const a = markAt(line, from);
   const b = markAt(line, to);
   return distance(a, b) < SHORTEST_BEARING_M ? null : bearing(a, b);
+}
+
+export function firstBearing(line: Line): number | null {
+  const next = line.find((mark) => distance(line[0]!, mark) >= SHORTEST_BEARING_M);
+  return next ? bearing(line[0]!, next) : null;
+}
+
+/** The part between two distances, measured from its own beginning. */
+export function partOf(line: Line, from: number, to: number): Line {
+  const within = line.filter(({ at }) => at > from && at < to);
+  return [markAt(line, from), ...within, markAt(line, to)].map(({ x, y, at }) => ({
+    x,
+    y,
+    at: at - from,
+  }));
+}
+
+/** How far the line goes before it first leaves the shapes. */
+export function metresInside(line: Line, shapes: readonly Shape[]): number {
+  const length = Math.min(endOf(line).at, DEEPEST_M);
+  let metres = 0;
+  while (metres < length && isInside(shapes, markAt(line, metres + PROBE_M / 2))) metres += PROBE_M;
+  return Math.min(metres, length);
 }

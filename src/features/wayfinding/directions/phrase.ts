@@ -4,7 +4,7 @@ import { buildingsById } from '@/features/venue-index/lookups';
 import type { Cue } from '@/types/route';
 import type { Floor, Space, VenueMap } from '@/types/venue';
 
-import type { Bend, Goal, Hint, Instruction } from './instruction';
+import type { Goal, Hint, Instruction, Manoeuvre } from './instruction';
 import type { Landmark } from './sights';
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
@@ -26,28 +26,36 @@ function landmarkName(landmark: Landmark, t: TFunction): string {
 const withDoorCode = ({ name, code }: Space, t: TFunction): string =>
   code && !name.includes(code) ? t('directions.coded', { name, code }) : name;
 
-function goalName(map: VenueMap, goal: Goal, t: TFunction): string {
-  if (goal.type === 'space') return withDoorCode(goal.space, t);
+function briefName(goal: Goal, t: TFunction): string {
+  if (goal.type === 'space') return goal.space.name;
   if (goal.type === 'spot') return t('directions.spot');
   if (goal.type === 'nextFlight') {
-    return t(`directions.next.${goal.kind === 'stairs' || goal.kind === 'escalator' ? goal.kind : 'ramp'}`);
+    return t(
+      `directions.next.${goal.kind === 'stairs' || goal.kind === 'escalator' ? goal.kind : 'ramp'}`,
+    );
   }
+  return t(`directions.way.${goal.kind}`);
+}
+
+function fullName(map: VenueMap, goal: Goal, t: TFunction): string {
+  if (goal.type === 'space') return withDoorCode(goal.space, t);
+  const way = briefName(goal, t);
+  if (goal.type !== 'way') return way;
   const { kind, from, to } = goal;
-  const way = t(`directions.way.${kind}`);
   if (from.buildingId !== to.buildingId) {
     return t('directions.wayTo', { way, place: buildingName(map, to) });
   }
   return kind === 'walk' && from !== to ? t('directions.wayTo', { way, place: to.label }) : way;
 }
 
-function manoeuvre(turn: Bend, then: Bend | null, landmark: Landmark | null, t: TFunction): string {
-  const bare = t(`directions.turn.${turn}`);
-  const first = landmark
-    ? t('directions.cue.turnAt', { turn: bare, place: landmarkName(landmark, t) })
-    : bare;
-  if (!then) return first;
-  const second = t(`directions.secondTurn.${then}`);
-  return t(then === turn ? 'directions.cue.sameTwice' : 'directions.cue.twoTurns', { first, second });
+function manoeuvre({ turn, second, landmark, onwardM }: Manoeuvre, t: TFunction): string {
+  let text: string = t(`directions.turn.${turn}`);
+  if (landmark) text = t('directions.cue.turnAt', { turn: text, place: landmarkName(landmark, t) });
+  if (second) {
+    const both = { first: text, second: t(`directions.secondTurn.${second}`) };
+    text = t(second === turn ? 'directions.cue.sameTwice' : 'directions.cue.twoTurns', both);
+  }
+  return onwardM ? t('directions.cue.onward', { turn: text, metres: whole(onwardM) }) : text;
 }
 
 function hintText(hint: Hint, goal: string, t: TFunction): string {
@@ -58,12 +66,12 @@ function hintText(hint: Hint, goal: string, t: TFunction): string {
     case 'turnAtOnce':
       return t('directions.cue.turnAtOnce', {
         way: t(`directions.way.${hint.past}`),
-        action: manoeuvre(hint.turn, hint.then, null, t),
+        action: manoeuvre(hint, t),
       });
     case 'turn':
       return t('directions.cue.turn', {
         metres: whole(hint.afterM),
-        action: manoeuvre(hint.turn, hint.then, hint.landmark, t),
+        action: manoeuvre(hint, t),
       });
     case 'pass':
       return t(`directions.cue.pass.${hint.side ?? 'beside'}`, {
@@ -96,7 +104,8 @@ function action(instruction: Instruction, goal: string, t: TFunction): string {
   }
 
   const saidByCue = walk.hints.some(({ type }) => type === 'reach');
-  const side = isDestination(instruction.goal) || (!saidByCue && walk.side !== 'ahead') ? walk.side : null;
+  const side =
+    isDestination(instruction.goal) || (!saidByCue && walk.side !== 'ahead') ? walk.side : null;
   const step = side
     ? t('directions.walkToSide', { metres, goal, side: t(`directions.side.${side}`) })
     : t('directions.walk', { metres, goal });
@@ -123,12 +132,12 @@ export function phrase(
   instruction: Instruction,
   t: TFunction,
 ): { text: string; cues: Cue[] } {
-  const goal = goalName(map, instruction.goal, t);
+  const { goal } = instruction;
   return {
-    text: stepText(map, instruction, goal, t),
+    text: stepText(map, instruction, fullName(map, goal, t), t),
     cues: (instruction.walk?.hints ?? []).map((hint) => ({
       turn: 'turn' in hint ? hint.turn : 'straight',
-      text: hintText(hint, goal, t),
+      text: hintText(hint, briefName(goal, t), t),
       point: hint.point,
     })),
   };

@@ -1,21 +1,12 @@
-import type { PlanShape } from '@/features/floor-plan/floorShapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 
 import { bearing, distance, seenFrom } from '../vectors';
 import { inSight } from '../walls';
 import { bearingOver, markAt, type Line, type Mark } from './line';
-import { atItsWall, type Landmark, type Sight } from './sights';
-
-/** What stands round one walk. */
-export interface Surroundings {
-  walls: PlanShape[];
-  sights: Sight[];
-  /** What the walk leaves and leads to: naming those, or their like, on the way would mislead. */
-  ownNames: string[];
-}
+import { isShapeOf, type Landmark, type Sight, type Surroundings } from './sights';
 
 /** How near the walker comes to something that they "pass". */
-const BESIDE_M = { door: 4, prominent: 7 };
+const BESIDE_M = { door: 4, prominent: 7, outdoors: 20 };
 const NAMESAKE_M = 20;
 /** Stops this close together are one bank of lifts or escalators. */
 const BANK_M = 6;
@@ -24,25 +15,20 @@ const READABLE_M = 30;
 const QUIET_M = 15;
 
 const isProminent = ({ landmark }: Sight): boolean =>
-  typeof landmark !== 'string' && landmark.isLandmark;
-
-const reachOf = (sight: Sight): number => (isProminent(sight) ? BESIDE_M.prominent : BESIDE_M.door);
+  typeof landmark === 'string' || landmark.isLandmark;
 
 function isVisible({ walls }: Surroundings, from: PlanePoint, { landmark, point }: Sight): boolean {
-  return inSight(walls, from, point, (shape) =>
-    typeof landmark === 'string' ? shape.kind === landmark : shape.spaceId === landmark.id,
-  );
+  return inSight(walls, from, point, (shape) => isShapeOf(landmark, shape));
 }
 
-function isUnmistakable({ sights, ownNames }: Surroundings, from: PlanePoint, sight: Sight): boolean {
+function isUnmistakable({ sights }: Surroundings, from: PlanePoint, sight: Sight): boolean {
   const range = distance(from, sight.point) + NAMESAKE_M;
   const isAnother = ({ landmark, point }: Sight): boolean =>
-    typeof landmark === 'string' ? distance(point, sight.point) > BANK_M : landmark !== sight.landmark;
-  return (
-    !ownNames.includes(sight.name) &&
-    !sights.some(
-      (other) => other.name === sight.name && distance(from, other.point) < range && isAnother(other),
-    )
+    typeof landmark === 'string'
+      ? distance(point, sight.point) > BANK_M
+      : landmark !== sight.landmark;
+  return !sights.some(
+    (other) => other.name === sight.name && distance(from, other.point) < range && isAnother(other),
   );
 }
 
@@ -51,22 +37,25 @@ type Rating = { rank: number; from: Mark } | null;
 
 function best(
   around: Surroundings,
-  rate: (sight: Sight) => Rating,
+  rate: (sight: Sight, besideM: number) => Rating,
 ): { sight: Sight; from: Mark } | undefined {
+  const isOutdoors =
+    around.walls.length > 0 && around.walls.every(({ kind }) => kind === 'obstacle');
+  const prominentM = isOutdoors ? BESIDE_M.outdoors : BESIDE_M.prominent;
   return around.sights
-    .filter(rate)
-    .flatMap((door) => {
-      const sight = atItsWall(around.walls, door);
-      const rating = rate(sight);
+    .flatMap((sight) => {
+      const rating = rate(sight, isProminent(sight) ? prominentM : BESIDE_M.door);
       return rating ? [{ sight, ...rating }] : [];
     })
     .sort((a, b) => a.rank - b.rank)
-    .find(({ sight, from }) => isUnmistakable(around, from, sight) && isVisible(around, from, sight));
+    .find(
+      ({ sight, from }) => isUnmistakable(around, from, sight) && isVisible(around, from, sight),
+    );
 }
 
 export function landmarkAt(around: Surroundings, corner: Mark): Landmark | null {
-  const found = best(around, (sight) => {
-    const share = distance(corner, sight.point) / reachOf(sight);
+  const found = best(around, (sight, besideM) => {
+    const share = distance(corner, sight.point) / besideM;
     return share <= 1 ? { rank: share - (isProminent(sight) ? 0.5 : 0), from: corner } : null;
   });
   return found?.sight.landmark ?? null;
@@ -76,10 +65,10 @@ export function landmarkAt(around: Surroundings, corner: Mark): Landmark | null 
 export function landmarkAhead(around: Surroundings, start: Mark, end: Mark): Landmark | null {
   const heading = bearing(start, end);
   const farthest = Math.min(distance(start, end) + BESIDE_M.door, READABLE_M);
-  const found = best(around, (sight) => {
+  const found = best(around, (sight, besideM) => {
     const { ahead, right } = seenFrom(start, heading, sight.point);
     const aside = Math.abs(right);
-    if (ahead < Math.max(3, 1.5 * aside) || ahead > farthest || aside > reachOf(sight)) return null;
+    if (ahead < Math.max(2, aside) || ahead > farthest || aside > besideM) return null;
     const alsoBehind = around.sights.some(
       (other) =>
         typeof sight.landmark !== 'string' &&
@@ -106,11 +95,11 @@ export function landmarkPassed(
 ): Passing | null {
   const heading = bearing(start, end);
   const length = distance(start, end);
-  const found = best(around, (sight) => {
+  const found = best(around, (sight, besideM) => {
     const { ahead } = seenFrom(start, heading, sight.point);
     if (ahead < QUIET_M || ahead > length - QUIET_M || !isProminent(sight)) return null;
     const from = markAt(line, start.at + ((end.at - start.at) * ahead) / length);
-    const isPassed = distance(from, sight.point) <= reachOf(sight);
+    const isPassed = distance(from, sight.point) <= besideM;
     return isPassed ? { rank: Math.abs(ahead - length / 2), from } : null;
   });
   if (!found) return null;

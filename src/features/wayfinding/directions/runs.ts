@@ -38,7 +38,8 @@ export function continuation(map: VenueMap, stages: readonly Stage[], index: num
   const landing = stages[index + 1];
   const flight = stages[index + 2];
   // A walk between two lift rides is a change of lifts.
-  if (stage.kind === 'lift' || landing?.kind !== 'walk' || landing.ride || !goesOn(flight)) return -1;
+  if (stage.kind === 'lift' || landing?.kind !== 'walk' || landing.ride || !goesOn(flight))
+    return -1;
   return lengthOf(landing.legs) <= LANDING_M || circlesStairwell(stage, landing, flight)
     ? index + 2
     : -1;

@@ -1,15 +1,17 @@
 import { venuePlane, type PlanShape } from '@/features/floor-plan/floorShapes';
-import { contains } from '@/features/floor-plan/shapes';
+import { boundsOf, overlap, within } from '@/features/floor-plan/shapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { groupBy, spacesByFloor } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
-import type { GraphNode, Space } from '@/types/venue';
+import type { Space, VenueMap } from '@/types/venue';
 
 import { networkOf } from '../graph/network';
 import { perFloor } from '../perFloor';
-import { nearestWall } from '../walls';
+import { distance } from '../vectors';
+import { DOORWAY_M, isInside, nearestWall, wallsOn } from '../walls';
+import { markAt, metresInside, type Line } from './line';
 
-export type Fixture = 'stairs' | 'lift' | 'escalator';
+type Fixture = 'stairs' | 'lift' | 'escalator';
 
 /** Something that directions can point at. */
 export type Landmark = Space | Fixture;
@@ -22,41 +24,88 @@ export interface Sight {
   point: PlanePoint;
 }
 
-export const fixturesByFloor = perVenue((map) => {
+/** What stands round one walk. */
+export interface Surroundings {
+  walls: PlanShape[];
+  sights: Sight[];
+}
+
+/** A sight where the graph has it. `node` is -1 for a space that is off the graph. */
+interface Stop extends Sight {
+  node: number;
+  atDoorway?: Sight;
+}
+
+const SURROUNDINGS_M = 40;
+
+export const nodeRoles = perVenue((map) => {
   const { edges, from, to } = networkOf(map);
-  const stops: { kind: Fixture; node: GraphNode }[] = [];
-  const seen = new Set<number>();
+  const fixtures = new Map<number, Fixture>();
+  const wayOut = new Int32Array(map.graphNodes.length).fill(-1);
   edges.forEach(({ kind, crossFloor }, index) => {
-    if (!crossFloor || (kind !== 'stairs' && kind !== 'lift' && kind !== 'escalator')) return;
-    for (const node of [from[index]!, to[index]!]) {
-      if (!seen.has(node)) stops.push({ kind, node: map.graphNodes[node]! });
-      seen.add(node);
+    const a = from[index]!;
+    const b = to[index]!;
+    if (!crossFloor) {
+      wayOut[a] = b;
+      wayOut[b] = a;
+    } else if (kind === 'stairs' || kind === 'lift' || kind === 'escalator') {
+      fixtures.set(a, kind).set(b, kind);
     }
   });
-  return groupBy(stops, ({ node }) => node.floorId);
+  const fixturesByFloor = groupBy(Array.from(fixtures), ([node]) => map.graphNodes[node]!.floorId);
+  return { fixturesByFloor, wayOut };
 });
 
-/** Each door of each space as the graph has it, and each stop of a lift, stairs or escalator. */
-export const sightsOn = perFloor((map, floorId) => {
-  const { project } = venuePlane(map);
-  const { doors } = networkOf(map);
-  const sights = (fixturesByFloor(map).get(floorId) ?? []).map(
-    ({ kind, node }): Sight => ({ landmark: kind, name: kind, point: project(node.point) }),
-  );
+const placeOf = (map: VenueMap, node: number): PlanePoint =>
+  venuePlane(map).project(map.graphNodes[node]!.point);
+
+const stopsOn = perFloor((map, floorId) => {
+  const stops: Stop[] = [];
+  for (const [node, kind] of nodeRoles(map).fixturesByFloor.get(floorId) ?? []) {
+    stops.push({ landmark: kind, name: kind, point: placeOf(map, node), node });
+  }
   for (const space of spacesByFloor(map).get(floorId) ?? []) {
-    const points = doors.get(space.id)?.map((node) => map.graphNodes[node]!.point) ?? [space.point];
-    for (const point of points) {
-      sights.push({ landmark: space, name: space.name, point: project(point) });
+    for (const node of networkOf(map).doors.get(space.id) ?? [-1]) {
+      if (node >= 0 && map.graphNodes[node]!.floorId !== floorId) continue;
+      const point = node < 0 ? venuePlane(map).project(space.point) : placeOf(map, node);
+      stops.push({ landmark: space, name: space.name, point, node });
     }
   }
-  return sights;
+  return stops;
 });
 
-/** A space's node may lie out in the corridor. What a walker sees is the wall nearest to it. */
-export function atItsWall(walls: readonly PlanShape[], sight: Sight): Sight {
-  const { landmark, point } = sight;
-  if (typeof landmark === 'string') return sight;
-  const shapes = walls.filter((shape) => shape.spaceId === landmark.id);
-  if (shapes.some((shape) => contains(shape, point))) return sight;
-  return { ...sight, point: nearestWall(shapes, point)?.point ?? point };
+export const isShapeOf = (landmark: Landmark, shape: PlanShape): boolean =>
+  typeof landmark === 'string' ? shape.kind === landmark : shape.spaceId === landmark.id;
+
+/** A node may lie deep in its room or out in the corridor, but what a walker sees is the doorway. */
+function doorwayOf(map: VenueMap, walls: PlanShape[], { landmark, point, node }: Stop): PlanePoint {
+  const shapes = walls.filter((shape) => isShapeOf(landmark, shape));
+  if (!isInside(shapes, point)) {
+    return typeof landmark === 'string' ? point : (nearestWall(shapes, point)?.point ?? point);
+  }
+  const next = nodeRoles(map).wayOut[node] ?? -1;
+  if (next < 0 || nearestWall(shapes, point)!.metres <= DOORWAY_M) return point;
+  const outside = placeOf(map, next);
+  const way = [
+    { ...point, at: 0 },
+    { ...outside, at: distance(point, outside) },
+  ];
+  return markAt(way, metresInside(way, shapes));
+}
+
+export function surroundingsOf(map: VenueMap, floorId: string, line: Line): Surroundings {
+  const { minX, minY, maxX, maxY } = boundsOf(line);
+  const area = {
+    minX: minX - SURROUNDINGS_M,
+    minY: minY - SURROUNDINGS_M,
+    maxX: maxX + SURROUNDINGS_M,
+    maxY: maxY + SURROUNDINGS_M,
+  };
+  const walls = wallsOn(map, floorId);
+  return {
+    walls: walls.filter((shape) => overlap(shape.bounds, area)),
+    sights: stopsOn(map, floorId)
+      .filter(({ point }) => within(area, point))
+      .map((stop) => (stop.atDoorway ??= { ...stop, point: doorwayOf(map, walls, stop) })),
+  };
 }
