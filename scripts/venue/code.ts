@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { connectAsOperator, issueAccessCode } from './server';
+import { connectAsOperator } from './connection';
+import { issueAccessCode } from './server';
+import { print, printError } from './terminal';
 
 export async function run(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -14,9 +16,11 @@ export async function run(args: string[]): Promise<void> {
   }
 
   const revokeEarlier = values['revoke-earlier'];
-  const { code, revoked } = await issueAccessCode(connectAsOperator(), locationId, revokeEarlier);
+  const { code, earlier } = await issueAccessCode(connectAsOperator(), locationId, revokeEarlier);
   // Only the code goes to standard output, so that a script can capture it.
-  console.log(code);
-  console.error('Keep this code: only its hash is stored, so it cannot be shown again.');
-  if (revokeEarlier) console.error(`Earlier codes revoked, with their sessions: ${revoked}.`);
+  print(code);
+  printError('Keep this code: only its hash is stored, so it cannot be shown again.');
+  if (revokeEarlier) printError(`Earlier codes revoked, with their sessions: ${earlier}.`);
+  // Said outright, because npm swallows an option that does not follow its `--`.
+  else if (earlier) printError(`Earlier codes that still work: ${earlier}. None was revoked.`);
 }

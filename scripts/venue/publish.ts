@@ -1,7 +1,9 @@
 import { parseArgs } from 'node:util';
 
 import { checkVenueFile } from './check';
-import { connectAsOperator, listIds, publishLocation } from './server';
+import { connectAsOperator } from './connection';
+import { listIds, publishLocation } from './server';
+import { print } from './terminal';
 
 export async function run(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -16,15 +18,17 @@ export async function run(args: string[]): Promise<void> {
   const venue = checkVenueFile(path);
   const published = await publishLocation(client, venue, values.overwrite);
 
-  console.log(`Published ${venue.location.name}.`);
+  const { name, restricted } = venue.location;
+  const access = restricted || published.keptRestricted ? 'restricted' : 'open to everyone';
+  print(`Published ${name}, ${access}.`);
   if (published.unlinkedNews.length) {
-    console.log(`News kept without its place, which is gone: ${listIds(published.unlinkedNews)}.`);
+    print(`News kept without its place, which is gone: ${listIds(published.unlinkedNews)}.`);
   }
   if (published.keptRestricted) {
-    console.log(
+    print(
       'It stays restricted, as was set in the database, though the file says that it is open. ' +
         'To open it, set locations.restricted to false there.',
     );
   }
-  if (published.needsCode) console.log('It has no access code yet. Issue one with "venue code".');
+  if (published.needsCode) print('It has no access code yet. Issue one with "venue code".');
 }

@@ -1,10 +1,11 @@
-import { createClient, type SupabaseClient } from '@supabase/supabase-js';
-import WebSocket from 'ws';
+import type { SupabaseClient } from '@supabase/supabase-js';
 
 import { quote } from '@/features/venue-file/problem';
 import type { VenueFile } from '@/types/venue';
 
 import { generateAccessCode, hashAccessCode } from '../../supabase/functions/_shared/accessCode';
+import { call } from './connection';
+import { splitForUpload } from './uploadParts';
 
 export interface Publication {
   outcome: 'published';
@@ -17,41 +18,8 @@ export interface Publication {
 
 interface Refusal {
   outcome: 'refused';
-  editedTables: string[];
-  clashingNews: string[];
-}
-
-export function connect(url: string, key: string): SupabaseClient {
-  return createClient(url, key, {
-    auth: { persistSession: false, autoRefreshToken: false },
-    // Realtime is never opened, but the SDK wants a WebSocket, which Node 20 lacks.
-    realtime: { transport: WebSocket as unknown as typeof globalThis.WebSocket },
-  });
-}
-
-export function connectAsOperator(): SupabaseClient {
-  const url = process.env.SUPABASE_URL?.trim();
-  const key = process.env.SUPABASE_SECRET_KEY?.trim();
-  if (!url || !key) {
-    throw new Error(
-      "Set SUPABASE_URL and SUPABASE_SECRET_KEY to your project's URL and secret key.",
-    );
-  }
-  return connect(url, key);
-}
-
-async function call<T>(client: SupabaseClient, name: string, args: object): Promise<T> {
-  const { data, error, status } = await client.rpc(name, args);
-  if (data?.outcome) return data;
-  if (status === 0) throw new Error('No answer from SUPABASE_URL. Check it and your connection.');
-  if (status === 401 || status === 403) {
-    throw new Error("The key was refused. SUPABASE_SECRET_KEY must be this project's secret key.");
-  }
-  if (error?.code === 'PGRST202') {
-    throw new Error('This project does not have the schema yet. Run "supabase db push".');
-  }
-  if (error?.code) throw new Error(`Nothing was changed. The database said: ${error.message}`);
-  throw new Error(`The answer from SUPABASE_URL (HTTP ${status}) did not come from the database.`);
+  /** The ids of the edited rows, by table. */
+  edits: Record<string, string[]>;
 }
 
 /** Quotes the first few, so that a message stays readable. */
@@ -66,35 +34,44 @@ export async function publishLocation(
   venue: VenueFile,
   overwrite: boolean,
 ): Promise<Publication> {
+  const { head, parts } = splitForUpload(venue);
+  const partIds: string[] = [];
+  for (const part of parts) {
+    partIds.push((await call<{ id: string }>(client, 'upload_part', part)).id);
+  }
   const answer = await call<Publication | Refusal>(client, 'publish_location', {
-    venue,
+    venue: head,
     overwrite,
+    parts: partIds,
   });
   if (answer.outcome === 'published') return answer;
 
-  const { editedTables, clashingNews } = answer;
-  const edits = editedTables.concat(clashingNews.length ? `news ${listIds(clashingNews)}` : []);
   throw new Error(
-    `Nothing was published: it would undo edits made directly in the database ` +
-      `(${edits.join(', ')}). Copy any you want into the file, then publish with --overwrite.`,
+    [
+      'Nothing was published: it would undo these edits, made directly in the database.',
+      ...Object.entries(answer.edits).map(([table, ids]) => `  ${table}: ${listIds(ids)}`),
+      'Copy any that you want into the file, then publish with --overwrite.',
+    ].join('\n'),
   );
 }
 
+/** `earlier` counts the codes that worked until now. */
 export async function issueAccessCode(
   client: SupabaseClient,
   locationId: string,
   revokeEarlier: boolean,
-): Promise<{ code: string; revoked: number }> {
+): Promise<{ code: string; earlier: number }> {
   const code = generateAccessCode();
   const answer = await call<
-    { outcome: 'added'; revoked: number } | { outcome: 'gone' | 'not_restricted' }
+    { outcome: 'added'; earlier: number } | { outcome: 'gone' | 'not_restricted' }
   >(client, 'add_access_code', {
     location_id: locationId,
     code_hash: hashAccessCode(locationId, code),
     revoke_earlier: revokeEarlier,
   });
-  if (answer.outcome === 'added') return { code, revoked: answer.revoked };
+  if (answer.outcome === 'added') return { code, earlier: answer.earlier };
 
-  const state = answer.outcome === 'gone' ? 'is not published' : 'is open, so it needs no code';
-  throw new Error(`Location ${quote(locationId)} ${state}.`);
+  const id = quote(locationId);
+  if (answer.outcome === 'gone') throw new Error(`No published location has the id ${id}.`);
+  throw new Error(`Location ${id} is open, so it needs no code.`);
 }

@@ -33,7 +33,7 @@ language plpgsql set search_path = '' as $$
 #variable_conflict use_variable
 declare
   is_restricted boolean;
-  revoked integer;
+  earlier uuid[];
 begin
   -- The lock makes "earlier" well defined when two codes are issued at once.
   select l.restricted into is_restricted from public.locations l
@@ -41,12 +41,13 @@ begin
   if not found then return jsonb_build_object('outcome', 'gone'); end if;
   if not is_restricted then return jsonb_build_object('outcome', 'not_restricted'); end if;
 
-  update public.access_codes c set revoked_at = now()
-  where revoke_earlier and c.location_id = location_id and c.revoked_at is null;
-  get diagnostics revoked = row_count;
+  earlier := array(
+    select c.id from public.access_codes c where c.location_id = location_id and c.revoked_at is null
+  );
+  update public.access_codes c set revoked_at = now() where revoke_earlier and c.id = any (earlier);
 
   insert into public.access_codes (location_id, code_hash) values (location_id, code_hash);
-  return jsonb_build_object('outcome', 'added', 'revoked', revoked);
+  return jsonb_build_object('outcome', 'added', 'earlier', cardinality(earlier));
 end
 $$;
 

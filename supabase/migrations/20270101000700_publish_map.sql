@@ -9,9 +9,10 @@ language sql stable set search_path = '' as $$
   from public.categories where location_id = target;
 $$;
 
--- The tables with direct edits that a publish would discard. Categories are compared one by one,
--- because a category that was added for news, and is not in the file, is kept.
-create function private.edits_at_risk(target text, file_categories jsonb) returns text[]
+-- The direct edits that a publish would discard. Categories are compared one by one, because a
+-- category that was added for news, and is not in the file, is kept.
+create function private.edits_at_risk(target text, file_categories jsonb)
+returns table (table_name text, row_id text)
 language plpgsql stable set search_path = '' as $$
 declare
   stored constant jsonb := private.stored_categories(target);
@@ -20,19 +21,21 @@ begin
   select * into published from private.publications where location_id = target;
   if not found then
     -- A location that exists but was never published was written by hand from start to end.
-    return array(select 'locations' from public.locations where id = target);
+    return query select 'locations', id::text from public.locations where id = target;
+    return;
   end if;
 
-  return array_remove(published.edited_tables, 'categories') || array(
-    select distinct 'categories'
-    from jsonb_object_keys(stored || published.categories) category (id)
-    left join jsonb_array_elements(file_categories) in_file on in_file ->> 'id' = category.id
-    where stored -> category.id is distinct from published.categories -> category.id
-      and stored -> category.id is distinct from in_file
-      and (in_file is not null or not exists (
-        select from public.news_items n where n.location_id = target and n.category_id = category.id
-      ))
-  );
+  return query select edited_table, id::text from private.direct_edits
+  where location_id = target and edited_table <> 'categories';
+
+  return query select 'categories', category.id
+  from jsonb_object_keys(stored || published.categories) category (id)
+  left join jsonb_array_elements(file_categories) in_file on in_file ->> 'id' = category.id
+  where stored -> category.id is distinct from published.categories -> category.id
+    and stored -> category.id is distinct from in_file
+    and (in_file is not null or not exists (
+      select from public.news_items n where n.location_id = target and n.category_id = category.id
+    ));
 end
 $$;
 

@@ -12,8 +12,7 @@ declare
   file_restricts constant boolean := place -> 'restricted';
   file_categories constant jsonb := venue -> 'categories';
   file_news constant jsonb := venue -> 'newsItems';
-  edited text[];
-  clashing_news text[];
+  edits jsonb;
   unlinked_news text[];
   kept_restricted boolean;
 begin
@@ -37,13 +36,17 @@ begin
     raise invalid_parameter_value using message = 'Part of the upload is missing. Publish again.';
   end if;
 
-  edited := private.edits_at_risk(target, file_categories);
-  clashing_news := array(select id from private.news_changes(target, file_news) where clashes);
-  if overwrite is not true and cardinality(edited || clashing_news) > 0 then
+  select jsonb_object_agg(table_name, row_ids) into edits from (
+    select table_name, array_agg(row_id order by row_id) as row_ids from (
+      select * from private.edits_at_risk(target, file_categories)
+      union all
+      select 'news_items', id from private.news_changes(target, file_news) where clashes
+    ) at_risk
+    group by table_name
+  ) by_table;
+  if edits is not null and overwrite is not true then
     delete from private.upload_parts where id = any (parts);
-    return jsonb_build_object(
-      'outcome', 'refused', 'editedTables', edited, 'clashingNews', clashing_news
-    );
+    return jsonb_build_object('outcome', 'refused', 'edits', edits);
   end if;
 
   -- A file that has not caught up with a restriction made in the database never lifts it.
@@ -51,6 +54,9 @@ begin
     select from public.locations l left join private.publications p on p.location_id = l.id
     where l.id = target and l.restricted and p.restricted_in_file is not true
   );
+
+  -- With no publication on record, the changes below are not noted as direct edits.
+  delete from private.publications where location_id = target;
 
   insert into public.locations
     (id, name, type, city, restricted, default_building_id, timezone, attribution)
@@ -73,7 +79,6 @@ begin
   end if;
   unlinked_news := private.unlink_removed_spaces(target);
 
-  delete from private.publications where location_id = target;
   insert into private.publications (location_id, restricted_in_file, categories)
   values (target, file_restricts, private.stored_categories(target));
 

@@ -41,7 +41,7 @@ test('the revision moves when the map changes, and not for news alone', async ()
 test.each([
   ['in the last table', (file) => (file.graphEdges[1].lengthM = -1)],
   ['at commit', (file) => (file.graphEdges[1].to = 'none')],
-  ['on a missing list', (file) => delete file.graphEdges],
+  ['on a missing list', (file) => delete file.newsItems],
 ])('a publish that fails %s changes nothing', async (_, spoil) => {
   const { file, rows } = await publishedVenue();
   const stored = () => Promise.all(['locations', 'spaces', 'graph_edges', 'news_items'].map(rows));
@@ -65,7 +65,7 @@ test.each([
 ])('a direct edit to %s is undone only with overwrite', async (table, id, change) => {
   const { file, edit, row } = await publishedVenue();
   await edit(table, id, change);
-  await expect(publishVenue(file)).rejects.toThrow(`(${table})`);
+  await expect(publishVenue(file)).rejects.toThrow(`${table}: "${id || file.location.id}"\n`);
   expect(await row(table, id)).toMatchObject(change);
 
   await publishVenue(file, { overwrite: true });
@@ -77,7 +77,7 @@ test('rows added and deleted directly count as edits', async () => {
   const { file, add, remove } = await publishedVenue();
   await remove('graph_edges', 'e0');
   await add('categories', { id: 'shops', key: 'custom', label: 'Shops' });
-  await expect(publishVenue(file)).rejects.toThrow('(graph_edges, categories)');
+  await expect(publishVenue(file)).rejects.toThrow('categories: "shops"\n  graph_edges: "e0"\n');
 });
 
 test('a location restricted directly is not opened by a file that lags behind', async () => {
@@ -146,12 +146,12 @@ test('an edit made during a publish is applied after it, and guarded from the ne
     edit('graph_edges', 'e1', { closed: true }),
   );
   expect(await row('graph_edges', 'e1')).toMatchObject({ length_m: 4, closed: true });
-  await expect(publishVenue(file)).rejects.toThrow('(graph_edges)');
+  await expect(publishVenue(file)).rejects.toThrow('graph_edges: "e1"\n');
 });
 
 test('a publish started during an edit sees it and refuses', async () => {
   const { id, file } = await publishedVenue();
   const closeAll = 'update graph_edges set closed = true where location_id = $1';
   const refusal = await overlap(closeAll, [id], () => publishVenue(file));
-  expect(refusal.message).toContain('(graph_edges)');
+  expect(refusal.message).toContain('graph_edges: "e0", "e1"\n');
 });

@@ -56,7 +56,7 @@ test.each([false, true])(
 test('a field changed on both sides needs overwrite', async () => {
   await venue.edit('news_items', 'news0', { title: 'From the database', withdrawn: true });
   file.newsItems[0].title = 'From the file';
-  await expect(publishVenue(file)).rejects.toThrow('(news "news0")');
+  await expect(publishVenue(file)).rejects.toThrow('news_items: "news0"');
   expect(await stored()).toMatchObject({ title: 'From the database' });
 
   await publishVenue(file, { overwrite: true });
@@ -75,7 +75,7 @@ test('an item deleted directly comes back only when changed in the file, with ov
   expect(await stored()).toBeNull();
 
   file.newsItems[0].title = 'Back';
-  await expect(publishVenue(file)).rejects.toThrow('(news "news0")');
+  await expect(publishVenue(file)).rejects.toThrow('news_items: "news0"');
   await publishVenue(file, { overwrite: true });
   expect(await stored()).toMatchObject({ title: 'Back', body: 'Body 0' });
 });
@@ -83,7 +83,7 @@ test('an item deleted directly comes back only when changed in the file, with ov
 test('a new item does not replace one written directly under the same id', async () => {
   await venue.add('news_items', notice);
   file.newsItems.push({ ...file.newsItems[0], id: notice.id });
-  await expect(publishVenue(file)).rejects.toThrow('(news "direct")');
+  await expect(publishVenue(file)).rejects.toThrow('news_items: "direct"');
 });
 
 test('news whose space is removed stays, without its place', async () => {

@@ -18,7 +18,7 @@ const [bundle] = buildSync({
 async function signInWith(secrets) {
   const env = {
     SUPABASE_URL: local.url,
-    SUPABASE_SECRET_KEYS: JSON.stringify({ default: local.secretKey }),
+    SUPABASE_SECRET_KEYS: JSON.stringify({ rotated: local.secretKey }),
     ...secrets,
   };
   let handle;

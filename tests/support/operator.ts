@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { localSupabase } from '../../scripts/test/localSupabase';
-import { connect, issueAccessCode, publishLocation } from '../../scripts/venue/server';
+import { connect } from '../../scripts/venue/connection';
+import { issueAccessCode, publishLocation } from '../../scripts/venue/server';
 
 let client;
 
@@ -17,8 +19,12 @@ export function operatorClient() {
 export const uniqueId = (prefix) => `${prefix}-${randomUUID().slice(0, 8)}`;
 
 /** Takes a venue with its defaults filled in, as `makeVenue` and `readVenue` give it. */
-export const publishVenue = (file, { overwrite = false } = {}) =>
-  publishLocation(operatorClient(), file, overwrite);
+export async function publishVenue(file, { overwrite = false } = {}) {
+  const operator = operatorClient();
+  // After seconds of synchronous work, fetch needs a whole turn to see that its idle socket closed.
+  await nextTurn().then(nextTurn);
+  return publishLocation(operator, file, overwrite);
+}
 
 export async function removeVenue(locationId) {
   await operatorClient().from('locations').delete().eq('id', locationId).throwOnError();
