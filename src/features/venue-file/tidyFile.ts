@@ -7,6 +7,8 @@ const ID_FIELDS = new Set(
   words('id defaultBuildingId buildingId mapLayerRef floorId categoryId spaceId from to'),
 );
 
+const ONE_LINE_FIELDS = new Set(words('name city label code landmark title'));
+
 const fieldName = oneOf([
   ...ID_FIELDS,
   ...words(`formatVersion location categories buildings floors mapLayers spaces graphNodes
@@ -18,7 +20,10 @@ const fieldName = oneOf([
 ]);
 
 function tidy(value: unknown, field: string): unknown {
-  if (typeof value === 'string') return ID_FIELDS.has(field) ? value.trim() : value;
+  if (typeof value === 'string') {
+    if (ID_FIELDS.has(field)) return value.trim();
+    return ONE_LINE_FIELDS.has(field) ? value.replace(/\s+/g, ' ') : value;
+  }
   if (field === 'coordinates') return value;
   if (Array.isArray(value)) return value.map((item) => tidy(item, ''));
   if (!isRecord(value)) return value;
@@ -39,7 +44,7 @@ function tidy(value: unknown, field: string): unknown {
 }
 
 /**
- * Undoes slips that only a file has: spaces round an id, and `one_way` or `Closed` for a field's
- * name. Ignoring such a field would send visitors the wrong way.
+ * Undoes slips that only a file has: spaces round an id, a line break in a name, and `one_way` or
+ * `Closed` for a field's name. Ignoring such a field would send visitors the wrong way.
  */
 export const tidyFile = (data: unknown): unknown => tidy(data, '');

@@ -22,6 +22,7 @@ test.each([
   ['spaces.1.floorId', ' f1 ', 'f1'],
   ['spaces.1.categoryId', ' ', null],
   ['spaces.1.name', ' Café\u00a0', 'Café'],
+  ['spaces.1.name', 'Café\u00a0du\r\n\tParc', 'Café du Parc'],
   ['spaces.1.code', 101, '101'],
   ['spaces.1.aliases', ['Bar', '', null], ['Bar']],
   ['spaces.1.profile.hours', [], null],
