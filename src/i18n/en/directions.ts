@@ -1,7 +1,7 @@
 export const directions = {
   walk: 'Walk {{metres}} m to {{goal}}',
   walkToSide: 'Walk {{metres}} m to {{goal}}, {{side}}',
-  side: { left: 'on your left', right: 'on your right', ahead: 'at the end' },
+  side: { left: 'on your left', right: 'on your right', ahead: 'straight ahead at the end' },
   head: 'Head {{compass}}. {{step}}',
   changeBuilding: 'Leave {{from}} and enter {{to}}. {{step}}',
   changeBuildingBy: 'Leave {{from}} by {{way}} and enter {{to}}',
@@ -61,7 +61,15 @@ export const directions = {
     towards: 'Head towards {{place}}',
     outOf: 'Go straight ahead, with {{place}} behind you',
     turn: 'After {{metres}} m, {{action}}',
-    turnAtOnce: 'Just after {{way}}, {{action}}',
+    turnNext: 'Then {{action}}',
+    turnAtOnce: {
+      walk: 'At the end of the passage, {{action}}',
+      stairs: 'As you leave the stairs, {{action}}',
+      lift: 'Just past the lift, {{action}}',
+      ramp: 'At the end of the ramp, {{action}}',
+      escalator: 'As you leave the escalator, {{action}}',
+      door: 'Just through the door, {{action}}',
+    },
     turnAt: '{{turn}} at {{place}}',
     twoTurns: '{{first}}, then {{second}}',
     sameTwice: '{{first}}, then {{second}} again',
@@ -72,6 +80,7 @@ export const directions = {
       right: 'After {{metres}} m, pass {{place}} on your right',
     },
     reach: 'After {{metres}} m, find {{goal}} {{side}}',
+    gap: '{{goal}} is about {{metres}} m {{compass}} of where the line ends',
     reachAtOnce: 'Then find {{goal}} {{side}}',
   },
   barrier: {

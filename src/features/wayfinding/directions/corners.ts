@@ -21,7 +21,7 @@ const CUT_CORNER_M = 6;
 const SWEEP_M = 10;
 /** A shift sideways that nobody takes for two turns: anywhere, and where nothing is in the way. */
 const SIDESTEP_M = { anywhere: 1.5, inTheOpen: 4 };
-const DEGREES = { bend: 22, slight: 32, full: 60, sharp: 130, back: 165 };
+const DEGREES = { bend: 22, slight: 28, full: 60, sharp: 130, back: 165 };
 
 const isSlight = ({ angle }: Corner): boolean => Math.abs(angle) < DEGREES.full;
 

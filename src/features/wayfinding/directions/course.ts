@@ -4,8 +4,8 @@ import type { VenueMap } from '@/types/venue';
 import { reversed } from '../legs';
 import { angleBetween, moved } from '../vectors';
 import { wallsOn } from '../walls';
-import { CLOSE_M, cornersOf, turnOf, type Corner } from './corners';
-import type { Walk } from './instruction';
+import { CLOSE_M, cornersOf, type Corner } from './corners';
+import type { Gap, Walk } from './instruction';
 import { bearingOver, endOf, lineOf, partOf, type Line, type Mark } from './line';
 import { surroundingsOf, type Surroundings } from './sights';
 import { endFloorOf, type Stage } from './stages';
@@ -13,6 +13,8 @@ import { isStage, thresholdOf, type Neighbour } from './thresholds';
 
 /** The way between a door and the middle of its corridor is no longer than this. */
 export const STUB_M = 3.5;
+const SIDEWAYS_DEGREES = { least: 40, most: 145 };
+const AHEAD_DEGREES = 25;
 
 /** The shape of a walk from doorway to doorway. */
 export interface Course {
@@ -27,6 +29,7 @@ export interface Course {
   corners: Corner[];
   stop: Mark;
   side: Walk['side'];
+  gap?: Gap;
 }
 
 /** Carries the line on through the doors at its ends, so that a turn at a door shows as a corner. */
@@ -39,8 +42,8 @@ function extended(line: Line, behind: number | null, beyond: number | null): Lin
 function liesAhead(line: Line, lastCorner: Mark, inward: number | null): boolean {
   const end = endOf(line).at;
   const heading = bearingOver(line, Math.max(lastCorner.at, end - 2 * STUB_M), end);
-  if (heading === null || inward === null || end - lastCorner.at <= STUB_M) return false;
-  return Math.abs(angleBetween(heading, inward)) < 25;
+  if (heading === null || inward === null) return false;
+  return Math.abs(angleBetween(heading, inward)) < AHEAD_DEGREES;
 }
 
 /** A last corner just short of the goal is no turn: it tells which side the goal is on. */
@@ -55,10 +58,10 @@ function ending(
     const side = liesAhead(line, last ?? start, inward) ? 'ahead' : null;
     return { corners, stop: endOf(line), side };
   }
-  const turn = turnOf(last.angle);
-  const side = turn === 'left' || turn === 'right' ? turn : null;
-  const isStub = side !== null || turn === 'slight_left' || turn === 'slight_right';
-  return { corners: isStub ? corners.slice(0, -1) : corners, stop: last, side };
+  const size = Math.abs(last.angle);
+  if (size > SIDEWAYS_DEGREES.most) return { corners, stop: last, side: null };
+  const side = size < SIDEWAYS_DEGREES.least ? null : last.angle < 0 ? 'left' : 'right';
+  return { corners: corners.slice(0, -1), stop: last, side };
 }
 
 /** Null if the walk never comes out into the open. */
@@ -93,7 +96,10 @@ export function courseOf(
     around,
     knowsHeading,
     outward,
+    gap: goal.gap,
     start,
     ...ending(line, start, corners, goal.inward),
+    // A stub that stops short of its space leads to some other door.
+    ...(goal.gap && { side: null }),
   };
 }

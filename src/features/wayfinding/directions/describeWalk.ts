@@ -2,14 +2,16 @@ import { venuePlane } from '@/features/floor-plan/floorShapes';
 import type { Plane } from '@/features/geometry/plane';
 import type { VenueMap } from '@/types/venue';
 
+import { buildingName } from '../buildingName';
+import { lengthOf } from '../legs';
 import { angleBetween, bearing } from '../vectors';
 import { followsClosely, turnOf } from './corners';
 import { courseOf, STUB_M, type Course } from './course';
 import type { Hint, Walk } from './instruction';
-import { markAt, type Mark } from './line';
+import { endOf, markAt, type Mark } from './line';
 import { landmarkAhead, landmarkAt, landmarkPassed } from './pickLandmark';
 import type { Landmark } from './sights';
-import type { Stage } from './stages';
+import { endFloorOf, startFloorOf, type Stage } from './stages';
 import { isStage, type Neighbour } from './thresholds';
 
 const LONG_STRETCH_M = 50;
@@ -17,6 +19,8 @@ const FIRST_STRETCH_M = 20;
 /** A goal this near is itself the thing to head towards. */
 const NEXT_DOOR_M = 6;
 const WORTH_MEASURING_M = 20;
+/** With more than this inside rooms and stairwells, a step's length does not tell where to stop. */
+const UNSEEN_M = 8;
 const SAME_WAY_DEGREES = 30;
 
 export const PLAIN_WALK: Walk = { hints: [], compass: null, side: null };
@@ -25,7 +29,8 @@ export const PLAIN_WALK: Walk = { hints: [], compass: null, side: null };
 function settingOff(course: Course, before: Neighbour, plane: Plane): Omit<Walk, 'side'> {
   const { line, start, corners, stop, around, outward } = course;
   const end = markAt(line, Math.min((corners[0] ?? stop).at, start.at + FIRST_STRETCH_M));
-  const isNextDoor = corners.length === 0 && stop.at - start.at <= NEXT_DOOR_M;
+  const saysLeftOrRight = corners.length > 0 || course.side === 'left' || course.side === 'right';
+  const isNextDoor = !saysLeftOrRight && stop.at - start.at <= NEXT_DOOR_M;
   if (course.knowsHeading || isNextDoor) return PLAIN_WALK;
 
   const point = plane.unproject(line[0]!);
@@ -40,8 +45,8 @@ function settingOff(course: Course, before: Neighbour, plane: Plane): Omit<Walk,
     : { hints: [], compass: heading };
 }
 
-function hintsAlong(course: Course, before: Neighbour, { unproject }: Plane): Hint[] {
-  const { line, corners, around, stop, side } = course;
+function hintsAlong(course: Course, stage: Stage, before: Neighbour, { unproject }: Plane): Hint[] {
+  const { line, corners, around, stop, side, gap } = course;
   const hints: Hint[] = [];
   let last = line[0]!;
   let lastNamed: Landmark | null = null;
@@ -79,10 +84,18 @@ function hintsAlong(course: Course, before: Neighbour, { unproject }: Plane): Hi
 
   const afterM = goTo(stop);
   const final = hints[hints.length - 1];
-  if (final && (side === 'left' || side === 'right')) {
+  const stepOverstates = lengthOf(stage.legs) - stop.at > UNSEEN_M && afterM > NEXT_DOOR_M;
+  if ((final || stepOverstates) && (side === 'left' || side === 'right')) {
     hints.push({ type: 'reach', afterM, side, point: unproject(stop) });
   } else if (final && 'turn' in final && afterM >= WORTH_MEASURING_M) final.onwardM = afterM;
+  if (gap) hints.push({ type: 'gap', point: unproject(endOf(line)), ...gap });
   return hints;
+}
+
+/** "Turn left at the stairs" on the way to other stairs would send the walker up the wrong ones. */
+function namesOf(map: VenueMap, end: Neighbour): string[] {
+  if (!isStage(end)) return end ? [end.name] : [];
+  return [end.kind, buildingName(map, startFloorOf(end)), buildingName(map, endFloorOf(end))];
 }
 
 export function describeWalk(
@@ -93,14 +106,13 @@ export function describeWalk(
 ): Walk {
   const whole = courseOf(map, stage, before, after);
   if (!whole) return PLAIN_WALK;
-  // "Turn left at the stairs" on the way to other stairs would send the walker up the wrong ones.
-  const ownNames = [before, after].map((end) => (isStage(end) ? end.kind : end?.name));
+  const ownNames = [before, after].flatMap((end) => namesOf(map, end));
   const sights = whole.around.sights.filter(({ name }) => !ownNames.includes(name));
   const course = { ...whole, around: { ...whole.around, sights } };
 
   const { hints, compass } = settingOff(course, before, venuePlane(map));
   return {
-    hints: [...hints, ...hintsAlong(course, before, venuePlane(map))],
+    hints: [...hints, ...hintsAlong(course, stage, before, venuePlane(map))],
     compass,
     side: course.side,
   };

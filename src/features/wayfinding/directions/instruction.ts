@@ -6,6 +6,12 @@ import type { Landmark } from './sights';
 export type Side = 'left' | 'right';
 export type Bend = Exclude<Turn, 'straight'>;
 
+/** From the end of the graph to a destination that it does not quite reach. */
+export interface Gap {
+  metres: number;
+  bearing: number;
+}
+
 export interface Manoeuvre {
   turn: Bend;
   /** A turn that follows so closely that it shares the phrase. */
@@ -23,6 +29,7 @@ export type Hint = { point: Point } & (
   | ({ type: 'turn'; afterM: number } & Manoeuvre)
   | { type: 'pass'; afterM: number; landmark: Landmark; side: Side | null }
   | { type: 'reach'; afterM: number; side: Side }
+  | ({ type: 'gap' } & Gap)
 );
 
 export interface Walk {

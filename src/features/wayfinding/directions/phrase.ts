@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { buildingsById } from '@/features/venue-index/lookups';
 import type { Cue } from '@/types/route';
-import type { Floor, Space, VenueMap } from '@/types/venue';
+import type { Space, VenueMap } from '@/types/venue';
 
+import { buildingName } from '../buildingName';
 import type { Goal, Hint, Instruction, Manoeuvre } from './instruction';
 import type { Landmark } from './sights';
 
@@ -14,8 +14,8 @@ const AT_ONCE_M = 3;
 
 const whole = (metres: number): number => Math.max(1, Math.round(metres));
 
-const buildingName = (map: VenueMap, floor: Floor): string =>
-  buildingsById(map).get(floor.buildingId)!.name;
+const compassPoint = (bearing: number, t: TFunction): string =>
+  t(`finder.landmark.compass.${COMPASS[(Math.round(bearing / 45) + 8) % 8]!}`);
 
 function landmarkName(landmark: Landmark, t: TFunction): string {
   if (typeof landmark === 'string') return t(`directions.way.${landmark}`);
@@ -43,7 +43,7 @@ function fullName(map: VenueMap, goal: Goal, t: TFunction): string {
   if (goal.type !== 'way') return way;
   const { kind, from, to } = goal;
   if (from.buildingId !== to.buildingId) {
-    return t('directions.wayTo', { way, place: buildingName(map, to) });
+    return t('directions.wayTo', { way, place: buildingName(map, to.id) });
   }
   return kind === 'walk' && from !== to ? t('directions.wayTo', { way, place: to.label }) : way;
 }
@@ -64,12 +64,9 @@ function hintText(hint: Hint, goal: string, t: TFunction): string {
     case 'outOf':
       return t(`directions.cue.${hint.type}`, { place: landmarkName(hint.landmark, t) });
     case 'turnAtOnce':
-      return t('directions.cue.turnAtOnce', {
-        way: t(`directions.way.${hint.past}`),
-        action: manoeuvre(hint, t),
-      });
+      return t(`directions.cue.turnAtOnce.${hint.past}`, { action: manoeuvre(hint, t) });
     case 'turn':
-      return t('directions.cue.turn', {
+      return t(hint.afterM < AT_ONCE_M ? 'directions.cue.turnNext' : 'directions.cue.turn', {
         metres: whole(hint.afterM),
         action: manoeuvre(hint, t),
       });
@@ -77,6 +74,12 @@ function hintText(hint: Hint, goal: string, t: TFunction): string {
       return t(`directions.cue.pass.${hint.side ?? 'beside'}`, {
         metres: whole(hint.afterM),
         place: landmarkName(hint.landmark, t),
+      });
+    case 'gap':
+      return t('directions.cue.gap', {
+        goal,
+        metres: whole(hint.metres),
+        compass: compassPoint(hint.bearing, t),
       });
     case 'reach':
       return t(hint.afterM < AT_ONCE_M ? 'directions.cue.reachAtOnce' : 'directions.cue.reach', {
@@ -110,15 +113,14 @@ function action(instruction: Instruction, goal: string, t: TFunction): string {
     ? t('directions.walkToSide', { metres, goal, side: t(`directions.side.${side}`) })
     : t('directions.walk', { metres, goal });
   if (walk.compass === null) return step;
-  const point = COMPASS[(Math.round(walk.compass / 45) + 8) % 8]!;
-  return t('directions.head', { compass: t(`finder.landmark.compass.${point}`), step });
+  return t('directions.head', { compass: compassPoint(walk.compass, t), step });
 }
 
 function stepText(map: VenueMap, instruction: Instruction, goal: string, t: TFunction): string {
   const { kind, from, to, ride, walk } = instruction;
   let step = action(instruction, goal, t);
   if (from.buildingId !== to.buildingId) {
-    const names = { from: buildingName(map, from), to: buildingName(map, to) };
+    const names = { from: buildingName(map, from.id), to: buildingName(map, to.id) };
     step =
       ride || walk
         ? t('directions.changeBuilding', { ...names, step })

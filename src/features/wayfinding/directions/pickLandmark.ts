@@ -21,14 +21,24 @@ function isVisible({ walls }: Surroundings, from: PlanePoint, { landmark, point 
   return inSight(walls, from, point, (shape) => isShapeOf(landmark, shape));
 }
 
-function isUnmistakable({ sights }: Surroundings, from: PlanePoint, sight: Sight): boolean {
+/** Whether a namesake of a sight could be taken for it. */
+type Rivalry = (sight: Sight, namesake: Sight) => boolean;
+
+const isAnother: Rivalry = (sight, { landmark, point }) =>
+  typeof landmark === 'string'
+    ? distance(point, sight.point) > BANK_M
+    : landmark !== sight.landmark;
+
+function hasRival(
+  { sights }: Surroundings,
+  from: PlanePoint,
+  sight: Sight,
+  rivals: Rivalry,
+): boolean {
   const range = distance(from, sight.point) + NAMESAKE_M;
-  const isAnother = ({ landmark, point }: Sight): boolean =>
-    typeof landmark === 'string'
-      ? distance(point, sight.point) > BANK_M
-      : landmark !== sight.landmark;
-  return !sights.some(
-    (other) => other.name === sight.name && distance(from, other.point) < range && isAnother(other),
+  return sights.some(
+    (other) =>
+      other.name === sight.name && distance(from, other.point) < range && rivals(sight, other),
   );
 }
 
@@ -38,6 +48,7 @@ type Rating = { rank: number; from: Mark } | null;
 function best(
   around: Surroundings,
   rate: (sight: Sight, besideM: number) => Rating,
+  rivals = isAnother,
 ): { sight: Sight; from: Mark } | undefined {
   const isOutdoors =
     around.walls.length > 0 && around.walls.every(({ kind }) => kind === 'obstacle');
@@ -49,7 +60,7 @@ function best(
     })
     .sort((a, b) => a.rank - b.rank)
     .find(
-      ({ sight, from }) => isUnmistakable(around, from, sight) && isVisible(around, from, sight),
+      ({ sight, from }) => !hasRival(around, from, sight, rivals) && isVisible(around, from, sight),
     );
 }
 
@@ -65,18 +76,21 @@ export function landmarkAt(around: Surroundings, corner: Mark): Landmark | null 
 export function landmarkAhead(around: Surroundings, start: Mark, end: Mark): Landmark | null {
   const heading = bearing(start, end);
   const farthest = Math.min(distance(start, end) + BESIDE_M.door, READABLE_M);
-  const found = best(around, (sight, besideM) => {
-    const { ahead, right } = seenFrom(start, heading, sight.point);
-    const aside = Math.abs(right);
-    if (ahead < Math.max(2, aside) || ahead > farthest || aside > besideM) return null;
-    const alsoBehind = around.sights.some(
-      (other) =>
-        typeof sight.landmark !== 'string' &&
-        other.landmark === sight.landmark &&
-        seenFrom(start, heading, other.point).ahead < 1,
-    );
-    return alsoBehind ? null : { rank: isProminent(sight) ? ahead / 3 : ahead, from: start };
-  });
+  // A namesake or a second door in the same direction leads the same way.
+  const liesElsewhere: Rivalry = (_, { point }) => {
+    const { ahead, right } = seenFrom(start, heading, point);
+    return ahead < Math.abs(right);
+  };
+  const found = best(
+    around,
+    (sight, besideM) => {
+      const { ahead, right } = seenFrom(start, heading, sight.point);
+      const aside = Math.abs(right);
+      if (ahead < Math.max(2, aside) || ahead > farthest || aside > besideM) return null;
+      return { rank: isProminent(sight) ? ahead / 3 : ahead, from: start };
+    },
+    liesElsewhere,
+  );
   return found?.sight.landmark ?? null;
 }
 
