@@ -48,6 +48,12 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: Object.keys(bench.dependencies) }] },
   },
   {
+    // terminal.ts escapes what a location's text could make a terminal do.
+    files: ['scripts/venue/**'],
+    ignores: ['scripts/venue/terminal.ts', ...TESTS],
+    rules: { 'no-console': 'error' },
+  },
+  {
     files: ['supabase/functions/**'],
     rules: { 'import/no-unresolved': ['error', { ignore: ['^npm:'] }] },
   },
