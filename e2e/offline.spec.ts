@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { publishCorridor, removeCorridors } from '../tests/support/corridorVenue';
 import { removeVenue } from '../tests/support/operator';
-import { airplaneMode, holdBack, untilKept } from './support/connection';
+import { airplaneMode, holdBack, stored, untilKept } from './support/connection';
 import { changeLocation, codeField, floorPlan, hallRow } from './support/entrance';
 import { button, expectAccessible, openLink, openTab, shown } from './support/visitor';
 
@@ -141,6 +141,16 @@ test('a deleted location says so on the next contact', async ({ page }) => {
   await expect(shown(page, 'This location is not available')).toBeVisible();
   await button(page, 'Choose another location').click();
   await expect(page.getByRole('heading', { name: 'Choose a location' })).toBeVisible();
+});
+
+test('a location deleted behind the picker says so on going back', async ({ page }) => {
+  const id = await publishCorridor();
+  await load(page, id);
+  await removeVenue(id);
+  await changeLocation(page);
+  await expect.poll(async () => (await stored(page)).local[`indoor.copy.${id}`]).toBeUndefined();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'This location is not available')).toBeVisible();
 });
 
 test('a location that became restricted asks for a code on the next contact', async ({ page }) => {

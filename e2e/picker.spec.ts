@@ -48,6 +48,7 @@ test('a first load with no connection says so, and can be tried again', async ({
   await page.route('**/rest/v1/**', (route) => route.abort());
   await openLink(page, { location: 'sample-campus', space: 'library' });
   await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await expect(page).toHaveURL('/map');
   await expectAccessible(page);
 
   await page.unrouteAll();
@@ -72,6 +73,19 @@ test('after a change of location, the app reopens on the new one', async ({ page
   await expect(button(page, `Search Hall ${id}`)).toBeVisible();
   await page.goto('/');
   await expect(button(page, `Search Hall ${id}`)).toBeVisible();
+});
+
+test("the browser's back and forward buttons retrace a visit", async ({ page }) => {
+  await openLink(page, { location: await publishCorridor() });
+  await openTab(page, 'News');
+  await shown(page, 'Old Library reopens').click();
+  await expect(page).toHaveURL('/article?newsId=notice');
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'News', selected: true })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+  await page.goForward();
+  await expect(page.getByRole('tab', { name: 'News', selected: true })).toBeVisible();
 });
 
 test('links that lead nowhere say so', async ({ page }) => {

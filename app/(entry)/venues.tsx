@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Page } from '@/components/ui/Page';
 import { QueryField } from '@/components/ui/QueryField';

@@ -13,7 +13,8 @@ export function enterVenue(locationId: string): void {
 }
 
 export function chooseVenue({ id, restricted }: Pick<VenueListing, 'id' | 'restricted'>): void {
-  if (!restricted) noteRestricted(id, false);
+  // The row may be out of date, so it never ends a session: the status call does that.
+  if (!restricted && !tokenFor(id)) noteRestricted(id, false);
   if (restricted && !tokenFor(id)) router.push(paths.unlock(id));
   else enterVenue(id);
 }

@@ -34,8 +34,9 @@ function follow(map: VenueMap, link: VenueLink, confirmed: boolean): void {
   }
   const space = spacesById(map).get(link.spaceId)!;
   if (link.kind === 'here') {
-    standAt(link.locationId, space);
     centreOnPoint(space);
+    const onRoute = standAt(link.locationId, space);
+    if (onRoute) router.push(paths.planRoute);
   } else {
     centreOnSpace(space);
   }

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 
 /** Half a frame. */
 const WORK_MS = 8;
@@ -13,12 +13,12 @@ const asciiJson = (value: unknown): string =>
     (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 
-/** One line of deflated JSON for each value. It pauses between values, so touches get through. */
+/** One line of gzipped JSON for each value. It pauses between values, so touches get through. */
 export async function squeeze(values: Iterable<unknown>): Promise<string> {
   const lines: string[] = [];
   let pauseAt = 0;
   for (const value of values) {
-    lines.push(fromByteArray(deflateSync(strToU8(asciiJson(value), true), { level: 3 })));
+    lines.push(fromByteArray(gzipSync(strToU8(asciiJson(value), true), { level: 3, mtime: 0 })));
     if (performance.now() < pauseAt) continue;
     await letScreenDraw();
     pauseAt = performance.now() + WORK_MS;
@@ -30,10 +30,10 @@ export async function squeeze(values: Iterable<unknown>): Promise<string> {
 export function unsqueeze(text: string): (() => unknown)[] {
   return text
     .split('\n')
-    .map((line) => () => JSON.parse(strFromU8(inflateSync(toByteArray(line)), true)));
+    .map((line) => () => JSON.parse(strFromU8(gunzipSync(toByteArray(line)), true)));
 }
 
-/** FNV-1a. Damaged deflate data can still inflate to well-formed JSON with wrong numbers in it. */
+/** FNV-1a. It finds damage before any line is inflated, and fflate checks no CRC. */
 export function checksum(text: string): number {
   let hash = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);

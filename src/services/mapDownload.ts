@@ -1,6 +1,5 @@
 import { VENUE_LIMITS } from '@/constants/limits';
-import { levelMismatches } from '@/features/venue-file/levels';
-import { structureErrors } from '@/features/venue-file/references';
+import { mapErrors } from '@/features/venue-file/readVenue';
 import { lenientVenueSchema } from '@/features/venue-file/schema';
 import { sizeErrors } from '@/features/venue-file/sizeErrors';
 import type { Caller, Reading, Row } from '@/lib/database';
@@ -80,8 +79,7 @@ function assembleMap(location: Row, readings: Readings): VenueMap {
     mapLayers: Object.fromEntries(readings.mapLayers.items as [string, unknown][]),
     newsItems: [],
   } as VenueFile;
-  const unmarked = levelMismatches(venue).some(({ edge }) => !edge.crossFloor);
-  if (unmarked || structureErrors(venue).length > 0) throw new Failure('invalid');
+  if (mapErrors(venue).length > 0) throw new Failure('invalid');
   return venue;
 }
 

@@ -134,6 +134,8 @@ function actOnRefusal(locationId: string, error: unknown): void {
   hold(heldNews(locationId), null);
   forgetContent(locationId);
   noteRestricted(locationId, false);
+  // The guard learns why it has no map from the map's own request.
+  void queries.invalidateQueries(liveMap(locationId), { cancelRefetch: false });
 }
 
 /**

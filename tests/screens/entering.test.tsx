@@ -128,7 +128,7 @@ test('a link to a restricted location, followed inside an open one, leads to sig
   act(() => router.navigate('/go?location=mint&space=vault'));
   expect(await screen.findByLabelText('Access code')).toBeOnTheScreen();
   await press('Choose another location');
-  await press(/^Musée/);
+  await press('Musée, Public building, Lyon, Downloaded');
   expect(await plan()).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: /Vault/ })).toBeNull();
 });

@@ -4,13 +4,9 @@ import { useCallback } from 'react';
 import type { LinkParams } from '@/features/links/venueLink';
 import { setPendingLink } from '@/stores/entryStore';
 
+/** As params, which unlike nested state also give the web address while the location loads. */
 const MAP_ALONE = {
-  routes: [
-    {
-      name: '(venue)',
-      state: { routes: [{ name: '(tabs)', state: { routes: [{ name: 'map' }] } }] },
-    },
-  ],
+  routes: [{ name: '(venue)', params: { screen: '(tabs)', params: { screen: 'map' } } }],
 };
 
 /**
