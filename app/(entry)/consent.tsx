@@ -59,7 +59,7 @@ export default function ConsentScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  explanation: { flexGrow: 1, justifyContent: 'center', gap: gap.md },
+  explanation: { flexGrow: 1, justifyContent: 'center', gap: gap.md, paddingTop: gap.md },
   row: { flexDirection: 'row', gap: gap.sm },
   fill: { flex: 1 },
 });

@@ -41,7 +41,7 @@ export default function SpaceProfileScreen(): ReactElement {
       <ActionButton
         label={t('common.goHere')}
         onPress={() => goHere(space)}
-        style={styles.action}
+        style={styles.mainAction}
       />
     </View>
   );
@@ -56,4 +56,5 @@ export default function SpaceProfileScreen(): ReactElement {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
   action: { flexGrow: 1, flexShrink: 1 },
+  mainAction: { flexGrow: 4 },
 });

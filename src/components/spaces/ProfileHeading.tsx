@@ -18,9 +18,10 @@ export function ProfileHeading({ space }: { space: Space }): ReactElement {
       <Txt role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {space.name}
       </Txt>
-      <Txt colour="inkSoft">
-        {[space.code, floorLabel, building, landmark].filter(Boolean).join(' · ')}
-      </Txt>
+      <View>
+        <Txt>{[space.code, floorLabel, building].filter(Boolean).join(' · ')}</Txt>
+        {landmark ? <Txt colour="inkSoft">{landmark}</Txt> : null}
+      </View>
     </View>
   );
 }

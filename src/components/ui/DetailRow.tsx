@@ -40,6 +40,6 @@ export function DetailRow({ icon, label, spokenLabel, onPress }: DetailRowProps)
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: gap.xxs },
   pressed: { opacity: 0.6 },
 });

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { paths } from '@/constants/paths';
-import { gap, palette } from '@/theme/tokens';
+import { gap, palette, TOUCH_TARGET } from '@/theme/tokens';
 
 import { GlyphButton } from './GlyphButton';
 import { Txt } from './Txt';
@@ -42,21 +42,25 @@ export function Page({ kind, title, action, scrolls, footer, children }: PagePro
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.header, stacked && styles.stackedHeader]}>
-          {stacked && <GlyphButton icon={ArrowLeft} label={t('common.back')} onPress={leavePage} />}
-          <View style={styles.fill}>
-            {title ? (
-              <Txt
-                role="heading"
-                variant={stacked ? 'heading' : 'title'}
-                maxFontSizeMultiplier={1.5}
-              >
-                {title}
-              </Txt>
-            ) : null}
+        {stacked || title || action ? (
+          <View style={[styles.header, stacked && styles.stackedHeader]}>
+            {stacked && (
+              <GlyphButton icon={ArrowLeft} label={t('common.back')} onPress={leavePage} />
+            )}
+            <View style={styles.title}>
+              {title ? (
+                <Txt
+                  role="heading"
+                  variant={stacked ? 'heading' : 'title'}
+                  maxFontSizeMultiplier={1.5}
+                >
+                  {title}
+                </Txt>
+              ) : null}
+            </View>
+            {action}
           </View>
-          {action}
-        </View>
+        ) : null}
         {scrolls ? (
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
@@ -79,10 +83,17 @@ const styles = StyleSheet.create({
     gap: gap.xxs,
     paddingLeft: gap.gutter,
     paddingRight: gap.sm,
-    paddingTop: gap.md,
+    paddingTop: gap.sm,
     paddingBottom: gap.xs,
   },
+  title: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   stackedHeader: { paddingLeft: gap.sm, paddingTop: gap.xs },
   content: { flexGrow: 1, gap: gap.md, padding: gap.gutter, paddingTop: gap.xs },
-  footer: { gap: gap.sm, paddingHorizontal: gap.gutter, paddingVertical: gap.sm },
+  footer: {
+    gap: gap.sm,
+    paddingHorizontal: gap.gutter,
+    paddingVertical: gap.sm,
+    borderTopWidth: 1,
+    borderColor: palette.divider,
+  },
 });

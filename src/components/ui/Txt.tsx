@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { palette, textStyles, type Colour } from '@/theme/tokens';
 
@@ -9,5 +9,13 @@ interface TxtProps extends TextProps {
 }
 
 export function Txt({ variant = 'body', colour = 'ink', style, ...rest }: TxtProps): ReactElement {
-  return <Text style={[textStyles[variant], { color: palette[colour] }, style]} {...rest} />;
+  return (
+    <Text style={[styles.text, styles[variant], { color: palette[colour] }, style]} {...rest} />
+  );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  // A browser otherwise lets one long word push its row off the screen.
+  text: { minWidth: 0 },
+});
