@@ -11,6 +11,7 @@ import { dismissNotice, useNoticeStore } from '@/stores/noticeStore';
 import { corner, elevation, gap, palette } from '@/theme/tokens';
 
 const SHORTEST_MS = 3000;
+const LONGEST_MS = 10_000;
 const READING_MS_PER_LETTER = 70;
 const ABOVE_BOTTOM_BAR = 76;
 
@@ -22,10 +23,8 @@ export function NoticeHost(): ReactElement | null {
   useEffect(() => {
     if (!notice) return undefined;
     announce(notice.text);
-    const timer = setTimeout(
-      dismissNotice,
-      Math.max(SHORTEST_MS, notice.text.length * READING_MS_PER_LETTER),
-    );
+    const readingMs = Math.max(SHORTEST_MS, notice.text.length * READING_MS_PER_LETTER);
+    const timer = setTimeout(dismissNotice, Math.min(readingMs, LONGEST_MS));
     return () => clearTimeout(timer);
   }, [notice]);
 
@@ -37,7 +36,7 @@ export function NoticeHost(): ReactElement | null {
         { bottom: bottom + ABOVE_BOTTOM_BAR, backgroundColor: palette[notice.tone] },
       ]}
     >
-      <Txt variant="label" colour="surface" style={styles.text}>
+      <Txt variant="label" colour="surface" numberOfLines={8} style={styles.text}>
         {notice.text}
       </Txt>
       <GlyphButton icon={X} colour="surface" label={t('common.dismiss')} onPress={dismissNotice} />

@@ -1,37 +1,67 @@
-import type { ReactElement } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { Txt } from '@/components/ui/Txt';
 import { closeQuestion, useNoticeStore } from '@/stores/noticeStore';
-import { corner, elevation, gap, palette } from '@/theme/tokens';
+import { corner, elevation, gap, palette, type Colour } from '@/theme/tokens';
+
+interface AnswerRowProps {
+  label: string;
+  colour: Colour;
+  onPress?: () => void;
+}
+
+function AnswerRow({ label, colour, onPress }: AnswerRowProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => {
+        closeQuestion();
+        onPress?.();
+      }}
+      style={({ pressed }) => [styles.answer, pressed && styles.pressed]}
+    >
+      <Txt variant="strong" colour={colour} style={styles.centred}>
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}
 
 /** The app's own dialog, since `Alert.alert` does nothing on the web. */
 export function QuestionHost(): ReactElement | null {
   const { t } = useTranslation();
   const question = useNoticeStore((state) => state.question);
+  // A link, an expired session or the browser's back button can take away the screen that asked.
+  const pathname = usePathname();
+  useEffect(() => closeQuestion, [pathname]);
+
   if (!question) return null;
   return (
     <Modal transparent aria-label={question.title} onRequestClose={closeQuestion}>
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Txt role="heading" variant="heading">
-            {question.title}
-          </Txt>
-          {question.body ? <Txt colour="inkSoft">{question.body}</Txt> : null}
-          {question.answers.map(({ label, destructive, onPress }, index) => (
-            <ActionButton
-              key={index}
-              label={label}
-              look={destructive ? 'danger' : 'solid'}
-              onPress={() => {
-                closeQuestion();
-                onPress();
-              }}
-            />
+        <ScrollView style={styles.dialog} bounces={false}>
+          <View style={styles.question}>
+            <Txt
+              role="heading"
+              variant="subheading"
+              maxFontSizeMultiplier={1.75}
+              style={styles.centred}
+            >
+              {question.title}
+            </Txt>
+            {question.body ? (
+              <Txt variant="small" colour="inkSoft" style={styles.centred}>
+                {question.body}
+              </Txt>
+            ) : null}
+          </View>
+          {question.answers.map(({ destructive, ...answer }, index) => (
+            <AnswerRow key={index} colour={destructive ? 'error' : 'ink'} {...answer} />
           ))}
-          <ActionButton look="outline" label={t('common.cancel')} onPress={closeQuestion} />
+          <AnswerRow colour="inkSoft" label={t('common.cancel')} />
         </ScrollView>
       </View>
     </Modal>
@@ -43,7 +73,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: gap.gutter,
+    padding: gap.lg,
     backgroundColor: palette.scrim,
   },
   dialog: {
@@ -55,5 +85,15 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
     ...elevation.high,
   },
-  content: { gap: gap.sm, padding: gap.lg },
+  question: { gap: gap.xs, padding: gap.lg },
+  answer: {
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: gap.lg,
+    paddingVertical: gap.xs,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
+  pressed: { backgroundColor: palette.divider },
+  centred: { textAlign: 'center' },
 });
