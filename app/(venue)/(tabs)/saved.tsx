@@ -24,10 +24,7 @@ export default function SavedScreen(): ReactElement {
       <FlashList
         data={entries.filter((entry) => entry.locationId === location.id)}
         keyExtractor={(entry) => entry.newsId}
-        // The key stops a swiped row from being recycled, still open, for another item.
-        renderItem={({ item }) => (
-          <SavedRow key={item.newsId} entry={item} withdrawn={isWithdrawn(item.newsId)} />
-        )}
+        renderItem={({ item }) => <SavedRow entry={item} withdrawn={isWithdrawn(item.newsId)} />}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <BlankSlate
