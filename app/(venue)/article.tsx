@@ -37,7 +37,7 @@ export default function NewsDetailScreen(): ReactElement {
       {item ? (
         <NewsStory item={item} />
       ) : (
-        <NewsAbsent news={news} cause={news.isWithdrawn(newsId) ? 'gone' : null} />
+        <NewsAbsent news={news} cause={news.isWithdrawn(newsId) ? 'gone' : 'faulty'} />
       )}
     </Page>
   );

@@ -33,11 +33,19 @@ export function useSaveToggle(newsId: string): SaveToggle {
       announce(t('content.saved.added'));
       return;
     }
+    // Saved lists one location, and the others may have filled it.
+    const anyHere = useReadingListStore
+      .getState()
+      .entries.some((entry) => entry.locationId === locationId);
+    const review = {
+      label: t('content.saved.full.review'),
+      onPress: () => router.dismissTo(paths.saved),
+    };
     ask({
       title: t('content.saved.full.title'),
       body: t('content.saved.full.body', { limit: MOST_SAVED }),
       answers: [
-        { label: t('content.saved.full.review'), onPress: () => router.dismissTo(paths.saved) },
+        ...(anyHere ? [review] : []),
         {
           label: t('content.saved.full.replace'),
           destructive: true,

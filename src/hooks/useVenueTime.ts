@@ -1,6 +1,7 @@
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
+
+import { wallClock } from '@/features/opening-hours/wallClock';
 
 import { useVenueMap } from './useVenueMap';
 
@@ -8,6 +9,9 @@ import { useVenueMap } from './useVenueMap';
 export function useVenueTime(): (instant: string, form: 'date' | 'dateTime') => string {
   const { t } = useTranslation();
   const { timezone } = useVenueMap().location;
-  return (instant, form) =>
-    format(toZonedTime(new Date(instant), timezone), t(`content.formats.${form}`));
+  return (instant, form) => {
+    const clock = wallClock(new Date(instant), timezone);
+    const day = new Date(clock.getUTCFullYear(), clock.getUTCMonth(), clock.getUTCDate());
+    return format(day, t(`content.formats.${form}`, { time: clock.toISOString().slice(-13, -8) }));
+  };
 }

@@ -6,7 +6,7 @@ import { createDeviceStore } from './deviceStore';
 const schema = z.object({
   accessibleDefault: z.boolean(),
   analyticsConsent: z.enum(['unset', 'granted', 'denied']),
-  installId: z.string(),
+  installId: z.uuid(),
   lastLocationId: z.nullable(z.string()),
   positionHintShown: z.boolean(),
 });

@@ -55,7 +55,7 @@ export default function NewsScreen(): ReactElement {
         onRefresh={news.refresh}
         // Otherwise new items arrive above the top of the screen.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<NewsAbsent news={news} cause={news.confirmed ? 'empty' : null} />}
+        ListEmptyComponent={<NewsAbsent news={news} cause="empty" />}
         contentContainerStyle={styles.list}
       />
     </Page>

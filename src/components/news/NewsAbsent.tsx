@@ -11,13 +11,13 @@ import { gap, palette } from '@/theme/tokens';
 
 interface NewsAbsentProps {
   news: VenueNews;
-  /** Null until the server has confirmed why there is nothing to show. */
-  cause: 'empty' | 'gone' | null;
+  /** Given as the reason only once the server has confirmed its list. */
+  cause: 'empty' | 'gone' | 'faulty';
 }
 
 export function NewsAbsent({ news, cause }: NewsAbsentProps): ReactElement {
   const { t } = useTranslation();
-  if (cause) {
+  if (news.confirmed) {
     return (
       <BlankSlate
         icon={Newspaper}

@@ -1,6 +1,6 @@
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
-
 import type { OpeningSpan } from '@/types/venue';
+
+import { minutesOf, wallClock } from './wallClock';
 
 const DAY = 24 * 60;
 const WEEK = 7 * DAY;
@@ -10,8 +10,6 @@ export interface OpeningWeek {
   open: boolean;
   days: { day: number; today: boolean; spans: OpeningSpan[] }[];
 }
-
-const minutesOf = (time: string): number => Number(time.slice(0, -3)) * 60 + Number(time.slice(-2));
 
 /** A span that closes when it opens stands for the whole of its calendar day. */
 export function isAllDay({ open, close }: OpeningSpan): boolean {
@@ -28,13 +26,13 @@ function covers(span: OpeningSpan, minuteOfWeek: number): boolean {
 
 /** The open status at `now` on the location's clock, and each day's spans in order. */
 export function openingWeek(hours: OpeningSpan[], timezone: string, now: Date): OpeningWeek {
-  const clock = toZonedTime(now, timezone);
-  const minuteOfWeek = clock.getDay() * DAY + clock.getHours() * 60 + clock.getMinutes();
+  const clock = wallClock(now, timezone);
+  const minuteOfWeek = clock.getUTCDay() * DAY + clock.getUTCHours() * 60 + clock.getUTCMinutes();
   return {
     open: hours.some((span) => covers(span, minuteOfWeek)),
     days: MONDAY_FIRST.map((day) => ({
       day,
-      today: day === clock.getDay(),
+      today: day === clock.getUTCDay(),
       spans: hours
         .filter((span) => span.day === day)
         .sort((a, b) => minutesOf(a.open) - minutesOf(b.open)),

@@ -1,6 +1,6 @@
 export const content = {
   /** date-fns patterns. */
-  formats: { date: 'd MMM yyyy', dateTime: 'EEE d MMM yyyy, HH:mm' },
+  formats: { date: 'd MMM yyyy', dateTime: 'EEE d MMM yyyy, {{time}}' },
   profile: {
     hours: 'Opening hours',
     open: 'Open',
@@ -37,6 +37,8 @@ export const content = {
     showPlace: 'Show {{place}} on the map',
     gone: 'No longer available',
     goneBody: 'The location has withdrawn this item.',
+    faulty: 'This item cannot be shown',
+    faultyBody: 'There is a mistake in it that only the location can correct.',
   },
   saved: {
     save: 'Save',

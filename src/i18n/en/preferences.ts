@@ -2,7 +2,7 @@ export const preferences = {
   consent: {
     title: 'May we measure how the app is used?',
     intro: 'It helps to improve the app. Everything works the same whichever you choose.',
-    what: 'We record which features are used, in which location and when, under a random ID.',
+    what: 'We record which features are used, when, and at which campus or venue, under a random ID.',
     never: 'We never record your position or what you search for, and nothing goes to advertising.',
     control: 'You can change your choice or erase your data in Settings.',
     accept: 'Accept',
@@ -25,12 +25,12 @@ export const preferences = {
     denied: 'Not allowed',
     undetermined: 'Not asked yet',
     onPhone: '{{status}}. Open system settings',
-    inBrowser: '{{status}}. Set in your browser’s site settings',
+    inBrowser: '{{status}}. Change it in your browser’s site settings',
     failed: 'System settings could not be opened.',
   },
   usage: {
     label: 'Usage measurement',
-    detail: 'Which features are used, in which location and when',
+    detail: 'Share which features you use',
     noServer: 'Nothing is sent: this is the sample, with no server set',
   },
   erase: {
