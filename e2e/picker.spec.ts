@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { publishCorridor, removeCorridors } from '../tests/support/corridorVenue';
 import { airplaneMode, holdBack, stored } from './support/connection';
 import { changeLocation, floorPlan, hallRow, openPicker } from './support/entrance';
-import { button, expectAccessible, openLink, shown } from './support/visitor';
+import { button, expectAccessible, openLink, openTab, shown } from './support/visitor';
 
 test.afterEach(async ({ context }) => {
   await context.unrouteAll({ behavior: 'ignoreErrors' });

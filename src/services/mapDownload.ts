@@ -1,11 +1,12 @@
 import { VENUE_LIMITS } from '@/constants/limits';
+import { keptPoint } from '@/features/offline-copy/packLists';
 import { mapErrors } from '@/features/venue-file/readVenue';
 import { lenientVenueSchema } from '@/features/venue-file/schema';
 import { sizeErrors } from '@/features/venue-file/sizeErrors';
 import type { Caller, Reading, Row } from '@/lib/database';
 import { attempt, Failure, valueOf } from '@/lib/failures';
 import type { Outcome } from '@/types/outcome';
-import type { VenueFile, VenueMap } from '@/types/venue';
+import type { Point, VenueFile, VenueMap } from '@/types/venue';
 
 import type { MapCopy } from './snapshotService';
 import { fetchStatus, type VenueStatus } from './venueService';
@@ -41,10 +42,12 @@ function readPage(list: MapList, rows: Row[]): unknown[] {
     const layers = Object.fromEntries(rows.map(({ id, geojson }) => [id, geojson]));
     return Object.entries(validated(list, layers));
   }
-  if (list === 'spaces' || list === 'graphNodes') {
-    for (const row of rows) row.point = { lat: row.lat, lon: row.lon };
-  }
-  return validated(list, rows) as unknown[];
+  if (list !== 'spaces' && list !== 'graphNodes') return validated(list, rows) as unknown[];
+  for (const row of rows) row.point = { lat: row.lat, lon: row.lon };
+  const items = validated(list, rows) as { point: Point }[];
+  // A route begun on the download must be the same route when it is resumed on the copy.
+  for (const item of items) item.point = keptPoint(item.point);
+  return items;
 }
 
 function fractionRead(readings: Readings): number {

@@ -33,6 +33,14 @@ test.each([1000, 300])('over 1,000 nodes load whole with the row cap at %i', asy
   expect(map.graphEdges).toHaveLength(2000);
 });
 
+test('points with many decimals are the same in the download and in its copy', async () => {
+  const id = await publishCorridor();
+  const app = await launch();
+  await app.contact(id);
+  const { spaces, graphNodes } = (await app.shown(id)).map;
+  expect((await (await app.restart()).shown(id)).map).toMatchObject({ spaces, graphNodes });
+});
+
 test('an id stays text in every query and storage key', async () => {
   const id = await publishCorridor({}, uniqueId(`a/b?c=d&e, "f" (g).%20 é`));
   const app = await launch();

@@ -69,6 +69,13 @@ describe('once signed in', () => {
     expect((await app.shown(id)).map.spaces).toHaveLength(2);
   });
 
+  test('all that is stored carries a format version', () => {
+    // A chunk's version is in the record that names it.
+    const rows = [...app.storage.rows, ...app.keychain].filter(([key]) => !key.includes('.chunk.'));
+    expect(rows.length).toBeGreaterThan(5);
+    for (const [, text] of rows) expect(text).toMatch(/^{"formatVersion":1,|,"version":1}$/);
+  });
+
   test('the token goes to no other location, nor to the picker', async () => {
     await app.contact('sample-campus');
     await app.contact('sample-labs');

@@ -14,6 +14,12 @@ type PackedNodes = Columns<Omit<GraphNode, 'point'> & Point>;
 /** An edge names its nodes by position, since ids may be long and random. */
 type PackedEdges = Columns<Omit<GraphEdge, 'from' | 'to'> & { from: number; to: number }>;
 
+/** The point as it will come back from a copy. */
+export const keptPoint = ({ lat, lon }: Point): Point => ({
+  lat: Math.round(lat * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
+  lon: Math.round(lon * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
+});
+
 function packPoints(rows: { point: Point }[]): Columns<Point> {
   return {
     lat: rows.map(({ point }) => point.lat).map(stepWriter(UNITS_PER_DEGREE)),
