@@ -1,5 +1,6 @@
 import { venuePlane } from '@/features/floor-plan/floorShapes';
 import type { PlanePoint } from '@/features/geometry/plane';
+import { eachInSteps, perVenueInSteps } from '@/features/venue-index/inSteps';
 import { groupBy } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
 import type { Endpoint, FloorPoint } from '@/types/route';
@@ -38,7 +39,20 @@ interface Foothold {
 /** How much further than the nearest path a spot looks for one in sight, or one that connects. */
 const DETOUR_M = 20;
 
-const partsOf = perVenue((map) => connectedParts(networkOf(map), () => true));
+export const partsOf = perVenue((map) => connectedParts(networkOf(map), () => true));
+
+/** The edges that touch each floor. */
+export const edgesByFloor = perVenueInSteps(function* (map) {
+  const { from, to } = yield* networkOf.steps(map);
+  const edges = new Map(map.floors.map(({ id }): [string, number[]] => [id, []]));
+  yield* eachInSteps(from, (node, edge) => {
+    const first = map.graphNodes[node]!.floorId;
+    const second = map.graphNodes[to[edge]!]!.floorId;
+    edges.get(first)!.push(edge);
+    if (second !== first) edges.get(second)!.push(edge);
+  });
+  return edges;
+});
 
 const lanesOn = perFloor((map, floorId) => {
   const network = networkOf(map);
@@ -49,16 +63,19 @@ const lanesOn = perFloor((map, floorId) => {
   const add = (from: number, to: number, edge: GraphEdge | null): void => {
     lanes.push({ from, to, a: place(from), b: place(to), edge });
   };
-  network.edges.forEach((edge, index) => {
-    const from = network.from[index]!;
-    const to = network.to[index]!;
-    if (here(from) && here(to) && (edge.kind === 'walk' || edge.kind === 'ramp')) {
-      add(from, to, edge);
-      return;
-    }
-    if (here(from)) add(from, from, null);
-    if (here(to)) add(to, to, null);
-  });
+  edgesByFloor(map)
+    .get(floorId)
+    ?.forEach((index) => {
+      const edge = network.edges[index]!;
+      const from = network.from[index]!;
+      const to = network.to[index]!;
+      if (here(from) && here(to) && (edge.kind === 'walk' || edge.kind === 'ramp')) {
+        add(from, to, edge);
+        return;
+      }
+      if (here(from)) add(from, from, null);
+      if (here(to)) add(to, to, null);
+    });
   return lanes;
 });
 

@@ -1,9 +1,14 @@
+import { finish, type Steps } from '@/features/venue-index/inSteps';
 import type { VenueMap } from '@/types/venue';
 
-import { arcCosts } from './graph/costs';
+import { nodeRoles } from './directions/sights';
+import { stepFreeCosts, usualCosts } from './graph/costs';
+import { edgesByFloor, partsOf } from './join';
 
 /** Does ahead of time the work that a location's first route would otherwise wait for. */
-export function prepareRouting(map: VenueMap): void {
-  arcCosts(map, false);
-  arcCosts(map, true);
+export function* routingSteps(map: VenueMap): Steps {
+  for (const index of [usualCosts, nodeRoles, stepFreeCosts, edgesByFloor]) yield* index.steps(map);
+  partsOf(map);
 }
+
+export const prepareRouting = (map: VenueMap): void => finish(routingSteps(map));

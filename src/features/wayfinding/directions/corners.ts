@@ -79,7 +79,10 @@ export function cornersOf(line: Line, walls: readonly PlanShape[]): Corner[] {
     const index = gaps.indexOf(least);
     const a = corners[index]!;
     const b = corners[index + 1]!;
-    const joined = { ...(Math.abs(a.angle) > Math.abs(b.angle) ? a : b), angle: a.angle + b.angle };
+    const joined = {
+      ...(Math.abs(b.angle) > Math.abs(a.angle) + 5 ? b : a),
+      angle: a.angle + b.angle,
+    };
     corners.splice(index, 2, ...(Math.abs(joined.angle) < DEGREES.bend ? [] : [joined]));
   }
 }

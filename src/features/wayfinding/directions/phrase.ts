@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { compassPoint } from '@/features/geometry/compass';
 import type { Cue } from '@/types/route';
 import type { Space, VenueMap } from '@/types/venue';
 
@@ -7,15 +8,14 @@ import { buildingName } from '../buildingName';
 import type { Goal, Hint, Instruction, Manoeuvre } from './instruction';
 import type { Landmark } from './sights';
 
-const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 /** "Great Hall" takes an article. "Hall 2", "Hall B", "The Hub" and "Joe's" do not. */
 const PLAIN_NAME = /^(?!the )([a-zà-ÿ&-]+ )*[a-zà-ÿ-]{3,}$/i;
 const AT_ONCE_M = 3;
 
 const whole = (metres: number): number => Math.max(1, Math.round(metres));
 
-const compassPoint = (bearing: number, t: TFunction): string =>
-  t(`finder.landmark.compass.${COMPASS[(Math.round(bearing / 45) + 8) % 8]!}`);
+const compassName = (bearing: number, t: TFunction): string =>
+  t(`finder.landmark.compass.${compassPoint(bearing)}`);
 
 function landmarkName(landmark: Landmark, t: TFunction): string {
   if (typeof landmark === 'string') return t(`directions.way.${landmark}`);
@@ -79,7 +79,7 @@ function hintText(hint: Hint, goal: string, t: TFunction): string {
       return t('directions.cue.gap', {
         goal,
         metres: whole(hint.metres),
-        compass: compassPoint(hint.bearing, t),
+        compass: compassName(hint.bearing, t),
       });
     case 'reach':
       return t(hint.afterM < AT_ONCE_M ? 'directions.cue.reachAtOnce' : 'directions.cue.reach', {
@@ -113,7 +113,7 @@ function action(instruction: Instruction, goal: string, t: TFunction): string {
     ? t('directions.walkToSide', { metres, goal, side: t(`directions.side.${side}`) })
     : t('directions.walk', { metres, goal });
   if (walk.compass === null) return step;
-  return t('directions.head', { compass: compassPoint(walk.compass, t), step });
+  return t('directions.head', { compass: compassName(walk.compass, t), step });
 }
 
 function stepText(map: VenueMap, instruction: Instruction, goal: string, t: TFunction): string {

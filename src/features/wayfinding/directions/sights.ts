@@ -1,8 +1,8 @@
 import { venuePlane, type PlanShape } from '@/features/floor-plan/floorShapes';
 import { boundsOf, overlap, within } from '@/features/floor-plan/shapes';
 import type { PlanePoint } from '@/features/geometry/plane';
+import { eachInSteps, perVenueInSteps } from '@/features/venue-index/inSteps';
 import { groupBy, spacesByFloor } from '@/features/venue-index/lookups';
-import { perVenue } from '@/features/venue-index/perVenue';
 import type { Space, VenueMap } from '@/types/venue';
 
 import { networkOf } from '../graph/network';
@@ -38,11 +38,12 @@ interface Stop extends Sight {
 
 const SURROUNDINGS_M = 40;
 
-export const nodeRoles = perVenue((map) => {
-  const { edges, from, to } = networkOf(map);
+/** The stops of lifts, stairs and escalators, and for each node a neighbour on its own level. */
+export const nodeRoles = perVenueInSteps(function* (map) {
+  const { edges, from, to } = yield* networkOf.steps(map);
   const fixtures = new Map<number, Fixture>();
   const wayOut = new Int32Array(map.graphNodes.length).fill(-1);
-  edges.forEach(({ kind, crossFloor }, index) => {
+  yield* eachInSteps(edges, ({ kind, crossFloor }, index) => {
     const a = from[index]!;
     const b = to[index]!;
     if (!crossFloor) {

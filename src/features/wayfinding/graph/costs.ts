@@ -1,7 +1,7 @@
-import { perVenue } from '@/features/venue-index/perVenue';
+import { eachInSteps, perVenueInSteps, type Steps } from '@/features/venue-index/inSteps';
 import type { EdgeKind, GraphEdge, VenueMap } from '@/types/venue';
 
-import { networkOf, type Network } from './network';
+import { networkOf } from './network';
 
 const PENALTY_M: Record<EdgeKind, number> = {
   lift: 15,
@@ -39,7 +39,10 @@ export interface ArcCosts {
   edge: Int32Array;
 }
 
-function priceArcs({ edges, graph }: Network, stepFree: boolean): ArcCosts {
+const SHORTCUTS_IN_A_STEP = 1000;
+
+function* priceArcs(map: VenueMap, stepFree: boolean): Steps<ArcCosts> {
+  const { edges, graph } = yield* networkOf.steps(map);
   const { target, edgeArc, shortcuts } = graph;
   const cost = new Float64Array(target.length).fill(Infinity);
   const metres = new Float64Array(target.length);
@@ -47,7 +50,7 @@ function priceArcs({ edges, graph }: Network, stepFree: boolean): ArcCosts {
   const shortcut = new Int32Array(target.length).fill(-1);
   const edge = new Int32Array(target.length);
 
-  edges.forEach((way, index) => {
+  yield* eachInSteps(edges, (way, index) => {
     const forward = edgeArc[index]!;
     if (forward < 0) return;
     const price = edgeCost(way, stepFree, way.lengthM);
@@ -61,24 +64,30 @@ function priceArcs({ edges, graph }: Network, stepFree: boolean): ArcCosts {
     }
   });
 
-  for (let at = 0; at < shortcuts.length; at += 3) {
-    for (let reversed = 0; reversed <= 1; reversed++) {
-      const arc = shortcuts[at]! ^ reversed;
-      const a = shortcuts[at + 1]! ^ reversed;
-      const b = shortcuts[at + 2]! ^ reversed;
-      const price = cost[a]! + cost[b]!;
-      if (price >= cost[arc]!) continue;
-      cost[arc] = price;
-      metres[arc] = metres[a]! + metres[b]!;
-      hasBarrier[arc] = hasBarrier[a]! | hasBarrier[b]!;
-      shortcut[arc] = at;
+  function priceShortcuts(start: number, end: number): void {
+    for (let at = start; at < end; at += 3) {
+      for (let reversed = 0; reversed <= 1; reversed++) {
+        const arc = shortcuts[at]! ^ reversed;
+        const a = shortcuts[at + 1]! ^ reversed;
+        const b = shortcuts[at + 2]! ^ reversed;
+        const price = cost[a]! + cost[b]!;
+        if (price >= cost[arc]!) continue;
+        cost[arc] = price;
+        metres[arc] = metres[a]! + metres[b]!;
+        hasBarrier[arc] = hasBarrier[a]! | hasBarrier[b]!;
+        shortcut[arc] = at;
+      }
     }
+  }
+  for (let at = 0; at < shortcuts.length; at += 3 * SHORTCUTS_IN_A_STEP) {
+    priceShortcuts(at, Math.min(at + 3 * SHORTCUTS_IN_A_STEP, shortcuts.length));
+    yield;
   }
   return { cost, metres, hasBarrier, shortcut, edge };
 }
 
-const usualCosts = perVenue((map) => priceArcs(networkOf(map), false));
-const stepFreeCosts = perVenue((map) => priceArcs(networkOf(map), true));
+export const usualCosts = perVenueInSteps((map) => priceArcs(map, false));
+export const stepFreeCosts = perVenueInSteps((map) => priceArcs(map, true));
 
 export const arcCosts = (map: VenueMap, stepFree: boolean): ArcCosts =>
   stepFree ? stepFreeCosts(map) : usualCosts(map);

@@ -1,3 +1,5 @@
+import { eachInSteps, type Steps } from '@/features/venue-index/inSteps';
+
 /**
  * Folds away the nodes that leave a search nothing to decide: dead ends, points along a corridor
  * and simple forks. Shortcuts join a folded node's neighbours, so no distance changes.
@@ -23,7 +25,16 @@ export interface FoldedGraph {
 
 const MOST_NEIGHBOURS_TO_FOLD = 4;
 
-export function foldGraph(nodeCount: number, from: Int32Array, to: Int32Array): FoldedGraph {
+function* packed(numbers: number[]): Steps<Int32Array> {
+  yield;
+  return new Int32Array(numbers);
+}
+
+export function* foldGraph(
+  nodeCount: number,
+  from: readonly number[],
+  to: readonly number[],
+): Steps<FoldedGraph> {
   const target: number[] = [];
   const olderArc: number[] = [];
   const newestArc = new Int32Array(nodeCount).fill(-1);
@@ -45,7 +56,11 @@ export function foldGraph(nodeCount: number, from: Int32Array, to: Int32Array): 
     return arc;
   }
 
-  const edgeArc = from.map((a, edge) => (a === to[edge] ? -1 : arcBetween(a, to[edge]!)));
+  const edgeArc = new Int32Array(from.length);
+  yield* eachInSteps(from, (a, edge) => {
+    edgeArc[edge] = a === to[edge] ? -1 : arcBetween(a, to[edge]!);
+  });
+
   const isJunction = new Uint8Array(nodeCount).fill(1);
   const exits: number[] = [];
   const exitStart = new Int32Array(nodeCount);
@@ -61,13 +76,14 @@ export function foldGraph(nodeCount: number, from: Int32Array, to: Int32Array): 
 
   // A folded node's neighbours go to the back of the queue. A corridor then halves in each round,
   // and any point on it is only a few shortcuts from its ends.
-  const placeInQueue = new Int32Array(nodeCount).map((_, node) => node);
-  const queue = Array.from(placeInQueue);
+  const nodes = Array.from({ length: nodeCount }, (_, node) => node);
+  const placeInQueue = nodes.slice();
+  const queue = nodes.slice();
   const folded: number[] = [];
   const shortcuts: number[] = [];
-  for (let place = 0; place < queue.length; place++) {
-    const node = queue[place]!;
-    if (placeInQueue[node] !== place || neighbourCount[node]! > MOST_NEIGHBOURS_TO_FOLD) continue;
+
+  function fold(node: number, place: number): void {
+    if (placeInQueue[node] !== place || neighbourCount[node]! > MOST_NEIGHBOURS_TO_FOLD) return;
     folded.push(node);
     isJunction[node] = 0;
     listExits(node);
@@ -80,15 +96,23 @@ export function foldGraph(nodeCount: number, from: Int32Array, to: Int32Array): 
       }
     }
   }
-  for (let node = 0; node < nodeCount; node++) if (isJunction[node]) listExits(node);
+
+  for (let done = 0; done < queue.length;) {
+    const round = queue.slice(done);
+    yield* eachInSteps(round, (node, place) => fold(node, done + place));
+    done += round.length;
+  }
+  yield* eachInSteps(nodes, (node) => {
+    if (isJunction[node]) listExits(node);
+  });
 
   return {
-    target: new Int32Array(target),
+    target: yield* packed(target),
     edgeArc,
-    shortcuts: new Int32Array(shortcuts),
-    folded: new Int32Array(folded),
+    shortcuts: yield* packed(shortcuts),
+    folded: yield* packed(folded),
     isJunction,
-    exits: new Int32Array(exits),
+    exits: yield* packed(exits),
     exitStart,
     exitEnd,
   };

@@ -1,4 +1,4 @@
-import { perVenue } from '@/features/venue-index/perVenue';
+import { eachInSteps, perVenueInSteps, type Steps } from '@/features/venue-index/inSteps';
 import type { GraphEdge } from '@/types/venue';
 
 import { foldGraph, type FoldedGraph } from './fold';
@@ -6,17 +6,17 @@ import { foldGraph, type FoldedGraph } from './fold';
 /** A location's open edges. Nodes are numbered by their place in `map.graphNodes`. */
 export interface Network {
   edges: GraphEdge[];
-  from: Int32Array;
-  to: Int32Array;
+  from: number[];
+  to: number[];
   /** The nodes of each space. */
   doors: Map<string, number[]>;
   graph: FoldedGraph;
 }
 
-export const networkOf = perVenue((map): Network => {
+export const networkOf = perVenueInSteps(function* (map): Steps<Network> {
   const numbers = new Map<string, number>();
   const doors = new Map<string, number[]>();
-  map.graphNodes.forEach(({ id, spaceId }, node) => {
+  yield* eachInSteps(map.graphNodes, ({ id, spaceId }, node) => {
     numbers.set(id, node);
     if (spaceId === null) return;
     const others = doors.get(spaceId);
@@ -24,14 +24,16 @@ export const networkOf = perVenue((map): Network => {
     else doors.set(spaceId, [node]);
   });
 
-  const edges = map.graphEdges.filter((edge) => !edge.closed);
-  const from = new Int32Array(edges.length);
-  const to = new Int32Array(edges.length);
-  edges.forEach((edge, index) => {
-    from[index] = numbers.get(edge.from)!;
-    to[index] = numbers.get(edge.to)!;
+  const edges: GraphEdge[] = [];
+  const from: number[] = [];
+  const to: number[] = [];
+  yield* eachInSteps(map.graphEdges, (edge) => {
+    if (edge.closed) return;
+    edges.push(edge);
+    from.push(numbers.get(edge.from)!);
+    to.push(numbers.get(edge.to)!);
   });
-  return { edges, from, to, doors, graph: foldGraph(map.graphNodes.length, from, to) };
+  return { edges, from, to, doors, graph: yield* foldGraph(map.graphNodes.length, from, to) };
 });
 
 /** Labels the nodes so that two share a label when usable edges link them, in either direction. */
