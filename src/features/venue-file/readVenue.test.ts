@@ -94,7 +94,7 @@ test.each([
   ['graphEdges.2.id', undefined, 'edge number 3: id is missing'],
   ['graphEdges.2.id', 'e'.repeat(201), 'expected an id of 1 to 200 characters'],
   ['mapLayers.', { type: 'FeatureCollection' }, 'map layer "": is ""; expected an id'],
-  ['spaces.1.name', '  ', 'space "cafe": name is "  "'],
+  ['spaces.1.name', ' ', 'space "cafe": name is " "'],
   ['spaces.1.code', 2.1, 'space "cafe": code is 2.1; expected text in quotes'],
   ['spaces.1.aliases', 'Bar, Pub', 'space "cafe": aliases is "Bar, Pub"; expected a list'],
   ['newsItems.0.publishedAt', '01/02/2027', 'news item "menu": publishedAt is "01/02/2027"'],
