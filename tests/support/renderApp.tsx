@@ -12,6 +12,9 @@ import { useRecentSpacesStore } from '@/stores/recentSpacesStore';
 // The default of one second is too short for a whole app on a slow machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+// The router's test library swaps in Reanimated's own mock, which lacks this hook.
+require('react-native-reanimated').useReducedMotion = () => false;
+
 // The timers that free unused queries would keep Jest running.
 const defaults = queries.getDefaultOptions();
 queries.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
