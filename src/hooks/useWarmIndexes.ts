@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { landmarkSteps } from '@/features/landmarks/references';
 import { searchSteps } from '@/features/space-finder/findSpaces';
 import type { Steps } from '@/features/venue-index/inSteps';
-import { prepareRouting } from '@/features/wayfinding/prepareRouting';
+import { routingSteps } from '@/features/wayfinding/prepareRouting';
 import type { VenueMap } from '@/types/venue';
 
 import { useIdleWork } from './useIdleWork';
@@ -16,7 +16,7 @@ const AFTER_FIRST_MAP_MS = 400;
 function* indexSteps(map: VenueMap, t: TFunction): Steps {
   yield* searchSteps(map, t);
   yield* landmarkSteps(map);
-  prepareRouting(map);
+  yield* routingSteps(map);
 }
 
 /** Builds the search and routing indexes once the map is drawn. */

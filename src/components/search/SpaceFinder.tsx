@@ -1,11 +1,20 @@
 import Compass from 'lucide-react-native/icons/compass';
-import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { QueryField } from '@/components/ui/QueryField';
 import { LONGEST_QUERY } from '@/features/space-finder/query';
+import { useRoomToSearch } from '@/hooks/useRoomToSearch';
 import { useSpaceResults } from '@/hooks/useSpaceResults';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { useWarmSearch } from '@/hooks/useWarmSearch';
@@ -19,6 +28,11 @@ import { NoResults } from './NoResults';
 import { RecentSpaces } from './RecentSpaces';
 import { ResultList } from './ResultList';
 
+export interface SpaceFinderHandle {
+  focus: () => void;
+  clear: () => void;
+}
+
 interface SpaceFinderProps {
   /** The space has already been added to the recent ones. */
   onPick: (space: Space) => void;
@@ -27,7 +41,7 @@ interface SpaceFinderProps {
   label?: string;
   placeholder?: string;
   autoFocus?: boolean;
-  fieldRef?: Ref<TextInput>;
+  ref?: Ref<SpaceFinderHandle>;
 }
 
 export function SpaceFinder({
@@ -36,7 +50,7 @@ export function SpaceFinder({
   label,
   placeholder,
   autoFocus,
-  fieldRef,
+  ref,
 }: SpaceFinderProps): ReactElement {
   const { t } = useTranslation();
   const locationId = useVenueMap().location.id;
@@ -44,8 +58,26 @@ export function SpaceFinder({
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const results = useSpaceResults({ query, categoryId });
   const searching = query.trim() !== '' || categoryId !== null;
+  const roomy = useRoomToSearch();
   useWarmSearch();
 
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => field.current?.focus(),
+      clear() {
+        setQuery('');
+        setCategoryId(null);
+      },
+    }),
+    [],
+  );
+
+  const choose = useCallback((id: string | null) => {
+    Keyboard.dismiss();
+    setCategoryId(id);
+  }, []);
   const pick = useCallback(
     (space: Space) => {
       Keyboard.dismiss();
@@ -67,7 +99,7 @@ export function SpaceFinder({
     <View style={styles.finder}>
       <View style={styles.field}>
         <QueryField
-          ref={fieldRef}
+          ref={field}
           label={label ?? t('finder.fieldLabel')}
           placeholder={placeholder ?? t('finder.placeholder')}
           value={query}
@@ -77,27 +109,35 @@ export function SpaceFinder({
           autoFocus={autoFocus}
         />
       </View>
-      <CategoryPills selectedId={categoryId} onSelect={setCategoryId} />
-      {results.spaces.length > 0 ? (
-        <ResultList results={results} searchKey={`${categoryId}\n${query}`} onPick={pick} />
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rest}>
-          {searching ? (
-            <NoResults categoryId={categoryId} onClearCategory={() => setCategoryId(null)} />
+      <CategoryPills
+        selectedId={categoryId}
+        onSelect={choose}
+        spread={roomy && !searching && !idle}
+      />
+      <ResultList
+        results={results}
+        searchKey={`${categoryId}\n${query}`}
+        onPick={pick}
+        whenEmpty={
+          searching ? (
+            <NoResults
+              query={query}
+              categoryId={categoryId}
+              onClearCategory={() => setCategoryId(null)}
+            />
           ) : (
             <>
               {idle}
               <RecentSpaces onPick={pick} whenEmpty={idle ? null : invitation} />
             </>
-          )}
-        </ScrollView>
-      )}
+          )
+        }
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   finder: { flex: 1, gap: gap.xxs },
-  field: { paddingHorizontal: gap.gutter, paddingBottom: gap.xxs },
-  rest: { flexGrow: 1 },
+  field: { paddingHorizontal: gap.gutter, paddingTop: gap.xs, paddingBottom: gap.xxs },
 });

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -19,13 +19,23 @@ interface QueryFieldProps extends Pick<
   ref?: Ref<TextInput>;
 }
 
-export function QueryField({ label, ...input }: QueryFieldProps): ReactElement {
+export function QueryField({ label, ref, ...input }: QueryFieldProps): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current!, []);
+
+  function clear(): void {
+    input.onChangeText('');
+    // The button goes away with the text, and would take a screen reader's place with it.
+    field.current?.focus();
+  }
+
   return (
     <View style={[styles.field, focused && styles.focused]}>
       <Glyph icon={Search} colour="inkSoft" />
       <TextInput
+        ref={field}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.inkSoft}
@@ -38,12 +48,7 @@ export function QueryField({ label, ...input }: QueryFieldProps): ReactElement {
         {...input}
       />
       {input.value ? (
-        <GlyphButton
-          icon={X}
-          colour="inkSoft"
-          label={t('common.clearText')}
-          onPress={() => input.onChangeText('')}
-        />
+        <GlyphButton icon={X} colour="inkSoft" label={t('common.clearText')} onPress={clear} />
       ) : null}
     </View>
   );

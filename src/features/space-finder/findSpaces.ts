@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { finish, type Steps } from '@/features/venue-index/inSteps';
+import { routingSteps } from '@/features/wayfinding/prepareRouting';
 import type { Space, VenueMap } from '@/types/venue';
 
 import { merge, type Hits } from './hits';
@@ -46,6 +47,7 @@ export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction):
 export function* searchSteps(map: VenueMap, t: TFunction, visitor: Visitor = {}): Steps {
   lexiconOf(t);
   yield* naturalOrder.steps(map);
+  if (visitor.start || visitor.accessible) yield* routingSteps(map);
   tieOrder(map, visitor);
 }
 

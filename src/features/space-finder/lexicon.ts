@@ -80,3 +80,9 @@ export function lexiconOf(t: TFunction): Lexicon {
   if (!lexicons.has(t)) lexicons.set(t, readLexicon(t));
   return lexicons.get(t)!;
 }
+
+export function asksForWayUp(query: string, t: TFunction): boolean {
+  const keysOf = (text: string): string[] => wordsOf(text).map((word) => readWord(word).key);
+  const waysUp = keysOf(t('finder.words.waysUp'));
+  return keysOf(query).some((key) => waysUp.includes(key));
+}

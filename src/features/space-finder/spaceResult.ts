@@ -26,6 +26,10 @@ export interface SpaceResult {
   code: TextRun[] | null;
   /** The alias that explains the match, when the name and code do not, or tells twins apart. */
   alias: TextRun[] | null;
+  /** "Level 2 · Science Building". */
+  place: string;
+  /** "Food service · Near Library". A category that is also the name is not said twice. */
+  detail: string;
   /** Null when no route leads there, and undefined when no start is known. */
   reach: Reach | null | undefined;
   /** "42 m · 1 min". */
@@ -38,6 +42,8 @@ export interface SpaceResult {
 }
 
 const hasMatch = (runs: TextRun[] | null): boolean => Boolean(runs?.some((run) => run.matched));
+const listed = (parts: (string | null)[], between: string): string =>
+  parts.filter(Boolean).join(between);
 const spaced = (text: string): string => ` ${wordsOf(text).join(' ')} `;
 
 /** Where one "Restrooms" is also "Women" and the next is "Men", the alias is what matters. */
@@ -79,19 +85,13 @@ export function resultMaker(
       (explained ? null : aliases.find(hasMatch)) ?? aliases[ownAliasAt(map, space)] ?? null;
     const description = describeSpace(map, space, t);
     const distance = distanceText(reach, t);
-    const inWords = [
-      space.name,
-      code && space.code,
-      alias?.map((run) => run.text).join(''),
-      description.category !== space.name && description.category,
-      description.floorLabel,
-      description.building,
-      description.landmark,
-      distance,
-      accessText,
-    ]
-      .filter(Boolean)
-      .join(', ');
+    const place = [description.floorLabel, description.building];
+    const kind = description.category === space.name ? null : description.category;
+    const names = [space.name, code && space.code, alias && alias.map((run) => run.text).join('')];
+    const inWords = listed(
+      [...names, kind, ...place, description.landmark, distance, accessText],
+      ', ',
+    );
     const category = categoryOf(map, space);
     return {
       space,
@@ -100,6 +100,8 @@ export function resultMaker(
       name,
       code,
       alias,
+      place: listed(place, ' · '),
+      detail: listed([kind, description.landmark], ' · '),
       reach,
       distance,
       access,
@@ -108,3 +110,9 @@ export function resultMaker(
     };
   };
 }
+
+const lettering = ({ inWords, name, code, alias }: SpaceResult): string =>
+  JSON.stringify([inWords, name, code, alias]);
+
+export const readsTheSame = (a: SpaceResult, b: SpaceResult): boolean =>
+  a.space === b.space && lettering(a) === lettering(b);

@@ -4,10 +4,13 @@ export const finder = {
   categories: 'Categories',
   count_one: '{{count}} result',
   count_other: '{{count}} results',
+  countSpoken: '{{found}}. First: {{name}}',
   atStart: 'You are here',
   noMatch: {
     title: 'No space found',
     body: 'Try the number on the door, or fewer words.',
+    waysUp:
+      'Lifts and stairs are marked on the map. Search for where you are going, and the route will take you to them.',
     inCategory: 'Nothing in {{category}} matches.',
     everywhere: 'Search all categories',
   },
@@ -108,6 +111,8 @@ export const finder = {
       '9 nine',
       '10 ten',
     ],
+    /** These are on the map, but seldom spaces. */
+    waysUp: 'lift elevator stairs staircase stairway stairwell escalator',
     /** These put the spaces that are marked accessible first. */
     accessible: 'accessible disabled wheelchair handicap handicapped step-free',
     /** A space may lack these. */
