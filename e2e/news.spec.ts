@@ -106,3 +106,16 @@ test('only the server can make a saved item "No longer available"', async ({ pag
   await button(page, 'Remove Fire drill').click();
   await expect(shown(page, 'Nothing saved yet.')).toBeVisible();
 });
+
+test('news that never came says so, and can be tried again', async ({ browser, location }) => {
+  const page = await browser.newPage();
+  await page.route('**/news_items*', (route) => route.abort());
+  await openLink(page, { location });
+  await openTab(page, 'News');
+  await expect(shown(page, 'News could not be loaded')).toBeVisible();
+  await expectAccessible(page);
+  await page.unroute('**/news_items*');
+  await button(page, 'Try again').click();
+  await expect(row(page, 'Fire drill')).toBeVisible();
+  await page.close();
+});

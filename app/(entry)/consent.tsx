@@ -29,6 +29,7 @@ export default function ConsentScreen(): ReactElement {
     <ActionButton
       key={answer}
       label={t(`preferences.consent.${answer}`)}
+      maxTextScale={1.7}
       style={styles.fill}
       onPress={() => {
         setConsent(answer === 'accept');
@@ -41,7 +42,7 @@ export default function ConsentScreen(): ReactElement {
     <Page kind="root" scrolls footer={<View style={styles.row}>{answers}</View>}>
       <View style={styles.explanation}>
         <Glyph icon={ShieldCheck} size="lg" colour="accent" disc="accentWash" />
-        <Txt role="heading" variant="headline">
+        <Txt role="heading" variant="headline" maxFontSizeMultiplier={1.5}>
           {t('preferences.consent.title')}
         </Txt>
         <Txt colour="inkSoft">{t('preferences.consent.intro')}</Txt>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { emitNotice } from '@/services/push/localPushChannel';
 import * as sample from '@/services/venueSample';
@@ -91,6 +92,17 @@ test('Saved lists this location, newest saved first, and marks what was withdraw
   expect(screen.queryByText('No longer available')).toBeNull();
   await press('Remove Fire drill');
   expect(await screen.findByText('Nothing saved yet.')).toBeOnTheScreen();
+});
+
+test('two rows that slide away together each remove their own item', async () => {
+  const entries = ['Fire drill', 'Spring concert', 'Soup'].map((title) => entry(title, title));
+  useReadingListStore.setState({ entries });
+  await renderApp('/saved');
+  await screen.findByText('Soup');
+  const rows = screen.UNSAFE_getAllByType(Swipeable).slice(0, 2).map(({ props }) => props);
+  for (const row of rows) row.onSwipeableWillOpen();
+  for (const row of rows) await act(async () => row.onSwipeableOpen());
+  expect(titles()).toEqual(['Soup']);
 });
 
 test('at 500 items, saving asks first and removes nothing unasked', async () => {

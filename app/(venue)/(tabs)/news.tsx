@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 
 import { NewsAbsent } from '@/components/news/NewsAbsent';
+import { NEWS_LIST } from '@/components/news/newsList';
 import { NewsRow } from '@/components/news/NewsRow';
 import { NewsTabs } from '@/components/news/NewsTabs';
 import { GlyphButton } from '@/components/ui/GlyphButton';
@@ -13,7 +14,7 @@ import { OfflineStrip } from '@/components/venues/OfflineStrip';
 import { newsCategories, orderNews } from '@/features/news-order/newsOrder';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { useVenueNews } from '@/hooks/useVenueNews';
-import { gap, palette } from '@/theme/tokens';
+import { palette } from '@/theme/tokens';
 import type { NewsItem } from '@/types/venue';
 
 const renderRow = ({ item }: { item: NewsItem }): ReactElement => <NewsRow item={item} />;
@@ -41,7 +42,7 @@ export default function NewsScreen(): ReactElement {
 
   return (
     <Page kind="tab" title={t('common.tabs.news')} action={refreshButton}>
-      <OfflineStrip />
+      {news.updatedAt !== null && <OfflineStrip />}
       {categories.length > 0 && (
         <NewsTabs categories={categories} selectedId={categoryId} onSelect={setChosenId} />
       )}
@@ -53,13 +54,9 @@ export default function NewsScreen(): ReactElement {
         renderItem={renderRow}
         refreshing={news.refreshing}
         onRefresh={news.refresh}
-        // Otherwise new items arrive above the top of the screen.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<NewsAbsent news={news} cause="empty" />}
-        contentContainerStyle={styles.list}
+        {...NEWS_LIST}
       />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ list: { flexGrow: 1, paddingBottom: gap.gutter } });

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { NEWS_LIST } from '@/components/news/newsList';
 import { SavedRow } from '@/components/news/SavedRow';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Page } from '@/components/ui/Page';
@@ -25,7 +25,6 @@ export default function SavedScreen(): ReactElement {
         data={entries.filter((entry) => entry.locationId === location.id)}
         keyExtractor={(entry) => entry.newsId}
         renderItem={({ item }) => <SavedRow entry={item} withdrawn={isWithdrawn(item.newsId)} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <BlankSlate
             icon={Bookmark}
@@ -33,10 +32,8 @@ export default function SavedScreen(): ReactElement {
             body={t('content.saved.emptyBody')}
           />
         }
-        contentContainerStyle={styles.list}
+        {...NEWS_LIST}
       />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ list: { flexGrow: 1 } });

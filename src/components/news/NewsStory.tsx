@@ -29,7 +29,7 @@ export function NewsStory({ item }: { item: NewsItem }): ReactElement {
     <>
       <View style={styles.heading}>
         <NewsTypeTag type={item.type} />
-        <Txt role="heading" variant="headline">
+        <Txt role="heading" variant="headline" maxFontSizeMultiplier={1.5}>
           {item.title}
         </Txt>
         <NewsByline item={item} />
