@@ -1,6 +1,10 @@
 import type { PlanePoint } from '@/features/geometry/plane';
 
-export const distance = (a: PlanePoint, b: PlanePoint): number => Math.hypot(b.x - a.x, b.y - a.y);
+export function distance(a: PlanePoint, b: PlanePoint): number {
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  return Math.sqrt(x * x + y * y);
+}
 
 export const between = (a: PlanePoint, b: PlanePoint, share: number): PlanePoint => ({
   x: a.x + (b.x - a.x) * share,

@@ -72,8 +72,12 @@ function blur(line: Line, walls: readonly PlanShape[], a: Corner, b: Corner): nu
 /** The turns that a walker would notice: none for wobble, curves and sidesteps, one for a cut corner. */
 export function cornersOf(line: Line, walls: readonly PlanShape[]): Corner[] {
   const corners = bendsOf(line);
+  const gapAfter = (index: number): number => {
+    const [a, b] = [corners[index], corners[index + 1]];
+    return a && b ? blur(line, walls, a, b) : Infinity;
+  };
+  const gaps = corners.map((_, index) => gapAfter(index));
   for (;;) {
-    const gaps = corners.slice(1).map((b, index) => blur(line, walls, corners[index]!, b));
     const least = Math.min(...gaps);
     if (least === Infinity) return corners.filter(({ angle }) => Math.abs(angle) >= DEGREES.slight);
     const index = gaps.indexOf(least);
@@ -83,6 +87,9 @@ export function cornersOf(line: Line, walls: readonly PlanShape[]): Corner[] {
       ...(Math.abs(b.angle) > Math.abs(a.angle) + 5 ? b : a),
       angle: a.angle + b.angle,
     };
-    corners.splice(index, 2, ...(Math.abs(joined.angle) < DEGREES.bend ? [] : [joined]));
+    const kept = Math.abs(joined.angle) < DEGREES.bend ? [] : [joined];
+    corners.splice(index, 2, ...kept);
+    gaps.splice(index, 2, ...kept.map(() => gapAfter(index)));
+    if (index > 0) gaps[index - 1] = gapAfter(index - 1);
   }
 }

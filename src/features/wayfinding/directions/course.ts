@@ -6,7 +6,7 @@ import { angleBetween, moved } from '../vectors';
 import { wallsOn } from '../walls';
 import { CLOSE_M, cornersOf, type Corner } from './corners';
 import type { Gap, Walk } from './instruction';
-import { bearingOver, endOf, lineOf, partOf, type Line, type Mark } from './line';
+import { backwards, bearingOver, endOf, lineOf, partOf, type Line, type Mark } from './line';
 import { surroundingsOf, type Surroundings } from './sights';
 import { endFloorOf, type Stage } from './stages';
 import { isStage, thresholdOf, type Neighbour } from './thresholds';
@@ -71,13 +71,12 @@ export function courseOf(
   before: Neighbour,
   after: Neighbour,
 ): Course | null {
-  const plane = venuePlane(map);
   const floorId = endFloorOf(stage);
   const walls = wallsOn(map, floorId);
-  const whole = lineOf(plane, stage.legs);
+  const whole = lineOf(venuePlane(map), stage.legs);
   const behind = isStage(before) ? { ...before, legs: reversed(before.legs) } : before;
   const entry = thresholdOf(map, walls, whole, behind);
-  const goal = thresholdOf(map, walls, lineOf(plane, reversed(stage.legs)), after);
+  const goal = thresholdOf(map, walls, backwards(whole), after);
   const goalAt = endOf(whole).at - goal.depthM;
   if (goalAt <= entry.depthM) return null;
 

@@ -87,7 +87,12 @@ function hintsAlong(course: Course, stage: Stage, before: Neighbour, { unproject
   const stepOverstates = lengthOf(stage.legs) - stop.at > UNSEEN_M && afterM > NEXT_DOOR_M;
   if ((final || stepOverstates) && (side === 'left' || side === 'right')) {
     hints.push({ type: 'reach', afterM, side, point: unproject(stop) });
-  } else if (final && 'turn' in final && Math.round(afterM) >= WORTH_MEASURING_M) {
+  } else if (
+    final &&
+    'turn' in final &&
+    Math.round(afterM) >= WORTH_MEASURING_M &&
+    lengthOf(stage.legs) - afterM > STUB_M
+  ) {
     final.onwardM = afterM;
   }
   if (gap) hints.push({ type: 'gap', point: unproject(endOf(line)), ...gap });

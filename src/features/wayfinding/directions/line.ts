@@ -18,22 +18,26 @@ const SHORTEST_BEARING_M = 0.3;
 const PROBE_M = 0.25;
 const DEEPEST_M = 40;
 
-export function lineOf(plane: Plane, legs: readonly Leg[]): Line {
+const marked = ({ x, y }: PlanePoint, at: number): Mark => ({ x, y, at });
+
+export function lineOf({ project }: Plane, legs: readonly Leg[]): Line {
   let at = 0;
-  const start = { ...plane.project(legs[0]!.from.point), at };
-  return [start].concat(
-    legs.map((leg) => ({ ...plane.project(leg.to.point), at: (at += leg.metres) })),
-  );
+  const line = [marked(project(legs[0]!.from.point), at)];
+  for (const { to, metres } of legs) line.push(marked(project(to.point), (at += metres)));
+  return line;
 }
 
 export const endOf = (line: Line): Mark => line[line.length - 1]!;
+
+export const backwards = (line: Line): Line =>
+  line.map((mark) => marked(mark, endOf(line).at - mark.at)).reverse();
 
 export function markAt(line: Line, at: number): Mark {
   const index = firstWhere(line, (mark) => mark.at >= at);
   const before = line[index - 1];
   const after = line[index];
   if (!before || !after) return (after ?? before)!;
-  return { ...between(before, after, (at - before.at) / (after.at - before.at)), at };
+  return marked(between(before, after, (at - before.at) / (after.at - before.at)), at);
 }
 
 export function bearingOver(line: Line, from: number, to: number): number | null {
@@ -50,11 +54,9 @@ export function firstBearing(line: Line): number | null {
 /** The part between two distances, measured from its own beginning. */
 export function partOf(line: Line, from: number, to: number): Line {
   const within = line.filter(({ at }) => at > from && at < to);
-  return [markAt(line, from), ...within, markAt(line, to)].map(({ x, y, at }) => ({
-    x,
-    y,
-    at: at - from,
-  }));
+  return [markAt(line, from), ...within, markAt(line, to)].map((mark) =>
+    marked(mark, mark.at - from),
+  );
 }
 
 /** How far the line goes before it first leaves the shapes. */

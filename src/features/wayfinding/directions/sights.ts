@@ -16,24 +16,25 @@ type Fixture = 'stairs' | 'lift' | 'escalator';
 /** Something that directions can point at. */
 export type Landmark = Space | Fixture;
 
-/** A landmark where a passer-by meets it: at a door, or at the foot of the stairs. */
+/** One door of a space, or one stop of a lift, stairs or escalator. */
 export interface Sight {
   landmark: Landmark;
   /** The same for landmarks that a stranger could not tell apart. */
   name: string;
   point: PlanePoint;
+  /** -1 for a space that is off the graph. */
+  node: number;
 }
 
 /** What stands round one walk. */
 export interface Surroundings {
   walls: PlanShape[];
+  /** The plan has no rooms or outline, only buildings to walk round. */
+  isOutdoors: boolean;
+  /** Each at its node. */
   sights: Sight[];
-}
-
-/** A sight where the graph has it. `node` is -1 for a space that is off the graph. */
-interface Stop extends Sight {
-  node: number;
-  atDoorway?: Sight;
+  /** The sight where a passer-by meets it. */
+  atDoorway: (sight: Sight) => Sight;
 }
 
 const SURROUNDINGS_M = 40;
@@ -60,26 +61,30 @@ export const nodeRoles = perVenueInSteps(function* (map) {
 const placeOf = (map: VenueMap, node: number): PlanePoint =>
   venuePlane(map).project(map.graphNodes[node]!.point);
 
-const stopsOn = perFloor((map, floorId) => {
-  const stops: Stop[] = [];
+const sightsOn = perFloor((map, floorId) => {
+  const sights: Sight[] = [];
   for (const [node, kind] of nodeRoles(map).fixturesByFloor.get(floorId) ?? []) {
-    stops.push({ landmark: kind, name: kind, point: placeOf(map, node), node });
+    sights.push({ landmark: kind, name: kind, point: placeOf(map, node), node });
   }
   for (const space of spacesByFloor(map).get(floorId) ?? []) {
     for (const node of networkOf(map).doors.get(space.id) ?? [-1]) {
       if (node >= 0 && map.graphNodes[node]!.floorId !== floorId) continue;
       const point = node < 0 ? venuePlane(map).project(space.point) : placeOf(map, node);
-      stops.push({ landmark: space, name: space.name, point, node });
+      sights.push({ landmark: space, name: space.name, point, node });
     }
   }
-  return stops;
+  return sights;
 });
 
 export const isShapeOf = (landmark: Landmark, shape: PlanShape): boolean =>
   typeof landmark === 'string' ? shape.kind === landmark : shape.spaceId === landmark.id;
 
 /** A node may lie deep in its room or out in the corridor, but what a walker sees is the doorway. */
-function doorwayOf(map: VenueMap, walls: PlanShape[], { landmark, point, node }: Stop): PlanePoint {
+function doorwayOf(
+  map: VenueMap,
+  walls: PlanShape[],
+  { landmark, point, node }: Sight,
+): PlanePoint {
   const shapes = walls.filter((shape) => isShapeOf(landmark, shape));
   if (!isInside(shapes, point)) {
     return typeof landmark === 'string' ? point : (nearestWall(shapes, point)?.point ?? point);
@@ -102,11 +107,11 @@ export function surroundingsOf(map: VenueMap, floorId: string, line: Line): Surr
     maxX: maxX + SURROUNDINGS_M,
     maxY: maxY + SURROUNDINGS_M,
   };
-  const walls = wallsOn(map, floorId);
+  const walls = wallsOn(map, floorId).filter((shape) => overlap(shape.bounds, area));
   return {
-    walls: walls.filter((shape) => overlap(shape.bounds, area)),
-    sights: stopsOn(map, floorId)
-      .filter(({ point }) => within(area, point))
-      .map((stop) => (stop.atDoorway ??= { ...stop, point: doorwayOf(map, walls, stop) })),
+    walls,
+    isOutdoors: walls.length > 0 && walls.every(({ kind }) => kind === 'obstacle'),
+    sights: sightsOn(map, floorId).filter(({ point }) => within(area, point)),
+    atDoorway: (sight) => ({ ...sight, point: doorwayOf(map, walls, sight) }),
   };
 }

@@ -20,8 +20,8 @@ export interface Threshold {
   gap?: Gap;
 }
 
-/** A longer way through the first or last room needs directions of its own. */
-const ROOM_DEPTH_M = 8;
+/** How deep in its room a node usually lies. A longer way through one needs directions of its own. */
+export const ROOM_DEPTH_M = 8;
 const BESIDE_M = { inSight: 10, hidden: 4 };
 /** A straight flight covers most of its length on the plan. One that doubles back does not. */
 const STRAIGHT_FLIGHT = { share: 0.7, metres: 2.5 };
