@@ -34,6 +34,8 @@ const node = (displayName, testMatch) => ({
   testEnvironment: 'node',
   moduleFileExtensions: ['js', 'cjs', 'json', 'ts', 'native.ts', 'node'],
   testMatch,
+  // Babel turns each EXPO_PUBLIC_ variable into an import from there.
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
   moduleNameMapper: alias,
 });
 
