@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { surroundings } from '@/features/floor-plan/framing';
+import { surroundingsM } from '@/features/floor-plan/framing';
 import { activeCategories, groupBy, spacesById } from '@/features/venue-index/lookups';
 import { recordUsage } from '@/stores/usageStore';
 import { useVenueStore } from '@/stores/venueStore';
@@ -45,10 +45,10 @@ export function useMapView(): MapView {
   const aimedPoints = (): Point[] => {
     if (typeof aim === 'object') return [aim];
     if (aim === 'matches') return marked?.map(({ point }) => point) ?? [];
-    if (space?.floorId !== floor.id) return [];
-    return aim === 'centre' ? surroundings(map, space) : [space.point];
+    return space?.floorId === floor.id ? [space.point] : [];
   };
   const gentle = aim === 'reveal' || aim === 'matches';
-  const focus = { key: String(centreRequest), points: aimedPoints(), gentle };
+  const aroundM = aim === 'centre' && space ? surroundingsM(map, space) : 0;
+  const focus = { key: String(centreRequest), points: aimedPoints(), gentle, aroundM };
   return { floor, space, category, markedSpaceIds, counts, focus };
 }

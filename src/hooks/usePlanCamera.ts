@@ -1,21 +1,17 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 
-import {
-  boundsInView,
-  frame,
-  zoomAbout,
-  type Camera,
-  type Edges,
-  type Size,
-} from '@/features/floor-plan/camera';
+import { boundsInView, frame, zoomAbout, type Camera } from '@/features/floor-plan/camera';
 import type { Scene } from '@/features/floor-plan/scene';
-import { boundsOf, cornersOf, middleOf, within } from '@/features/floor-plan/shapes';
+import { boundsOf, middleOf } from '@/features/floor-plan/shapes';
+import { frameClear, openEdges, showsAll, type Viewport } from '@/features/floor-plan/viewport';
 import type { Point } from '@/types/venue';
 
 export interface PlanFocus {
   /** The points are framed each time this changes. */
   key: string;
   points: Point[];
+  /** Metres round the points that are taken in too. */
+  aroundM?: number;
   /** Moves only if a point is hidden, and never zooms in. */
   gentle?: boolean;
 }
@@ -44,16 +40,24 @@ const OUTLOOK = 4;
 export function usePlanCamera(
   handle: RefObject<PlanHandle | null>,
   { plan, plane }: Scene,
-  size: Size,
-  edges: Edges,
+  viewport: Viewport,
   focus: PlanFocus | null | undefined,
 ): PlanCamera {
-  const whole = frame(plan.bounds, size, edges);
-  const farthest = Math.max(whole.resolution * OUTLOOK, 1);
-  const wanted = focus?.points.length ? boundsOf(focus.points.map(plane.project)) : null;
-  const [camera, setCamera] = useState(
-    wanted && !focus?.gentle ? frame(wanted, size, edges) : whole,
+  const whole = (): Camera =>
+    frameClear(
+      plan.bounds,
+      plan.spaces.map(({ point }) => plane.project(point)),
+      viewport,
+    );
+  const farthest = Math.max(
+    frame(plan.bounds, viewport, openEdges(viewport)).resolution * OUTLOOK,
+    1,
   );
+  const points = focus?.points.map(plane.project) ?? [];
+  const wanted = points.length > 0;
+  const focused = (closest?: number): Camera =>
+    frameClear(boundsOf(points, focus?.aroundM), points, viewport, closest);
+  const [camera, setCamera] = useState(() => (wanted && !focus?.gentle ? focused() : whole()));
 
   // Where the view is heading, so that quick presses of a button add up.
   const aim = useRef(camera);
@@ -74,16 +78,13 @@ export function usePlanCamera(
     else if (plan.floor.buildingId !== before.floor.buildingId) following.current = 'floor';
     else if (plan.floor.id !== before.floor.id) following.current = null;
 
-    if (following.current === 'floor') moveTo(whole);
+    if (following.current === 'floor') moveTo(whole());
     if (following.current !== 'focus' || !wanted) return;
-    const view = boundsInView(aim.current, size, edges);
-    if (!focus?.gentle) moveTo(frame(wanted, size, edges));
-    else if (!cornersOf(wanted).every((corner) => within(view, corner))) {
-      moveTo(frame(wanted, size, edges, aim.current.resolution));
-    }
+    if (!focus?.gentle) moveTo(focused());
+    else if (!showsAll(aim.current, viewport, points)) moveTo(focused(aim.current.resolution));
   });
   // A sheet is measured after it opens, so the frame is taken again whenever the free part changes.
-  useEffect(() => follow(), [focusKey, plan.floor.id, size, edges.top, edges.bottom]);
+  useEffect(() => follow(), [focusKey, plan.floor.id, viewport]);
 
   const settle = useCallback((rested: Camera) => {
     aim.current = rested;
@@ -99,9 +100,9 @@ export function usePlanCamera(
     settle,
     pass: setCamera,
     zoom(factor) {
-      const pivot = middleOf(boundsInView(aim.current, size, edges));
+      const pivot = middleOf(boundsInView(aim.current, viewport, openEdges(viewport)));
       moveTo(zoomAbout(aim.current, pivot, factor, farthest));
     },
-    fit: () => moveTo(whole),
+    fit: () => moveTo(whole()),
   };
 }

@@ -1,23 +1,32 @@
 import { palette } from './tokens';
 
-export const GROUND = '#F2F1ED';
+export const GROUND = '#ECEEF0';
 
-const WALL = '#B9B4A9';
+const WALL = '#ADA698';
 
-/** `ink` colours icons and names, and keeps a contrast of 4.5 on every fill. None is orange. */
+/** For whatever lies over the plan. The ring keeps a white control apart from a white corridor. */
+export const FLOATING = {
+  backgroundColor: palette.surface,
+  boxShadow: '0 0 0 1px rgba(17, 17, 17, 0.08), 0 2px 6px rgba(17, 17, 17, 0.12)',
+} as const;
+
+/** The strip along the bottom that holds the location's attribution. */
+export const CREDIT_HEIGHT = 24;
+
+/** `ink` colours names, with a contrast of 4.5 on every fill; `badge` lies under a white icon. */
 export const tones = {
-  food: { fill: '#FAEFCB', ink: '#7D5700' },
-  reception: { fill: '#D9EFEF', ink: '#0B6668' },
-  restrooms: { fill: '#E7E2F7', ink: '#5F45B0' },
-  meeting_rooms: { fill: '#DFEAF6', ink: '#2D5D8F' },
-  common_areas: { fill: '#E0EFD8', ink: '#33692B' },
-  practical_services: { fill: '#F5E2EE', ink: '#963870' },
-  security: { fill: '#F8E0DF', ink: '#A82E33' },
-  custom: { fill: '#EFE6DA', ink: '#6F563A' },
-  plain: { fill: '#EEEBE4', ink: '#4A4842' },
-  connector: { fill: '#DFE4EA', ink: '#505C6D' },
-  entrance: { fill: '#EEEBE4', ink: '#15693F' },
-  accent: { fill: '#FFE0CE', ink: '#A63A0C' },
+  food: { fill: '#FCEFC4', badge: '#BA8400', ink: '#7D5700' },
+  reception: { fill: '#D6F0EE', badge: '#119497', ink: '#0B6668' },
+  restrooms: { fill: '#E7E1FA', badge: '#7D5FE0', ink: '#5F45B0' },
+  meeting_rooms: { fill: '#DDEAF8', badge: '#4A84BF', ink: '#2D5D8F' },
+  common_areas: { fill: '#E0F0D6', badge: '#4C9A41', ink: '#33692B' },
+  practical_services: { fill: '#F8E7F0', badge: '#C4619B', ink: '#963870' },
+  security: { fill: '#FAE0DF', badge: '#D6454B', ink: '#A82E33' },
+  custom: { fill: '#F1E3CF', badge: '#9A774F', ink: '#6F563A' },
+  plain: { fill: '#F6F1E7', badge: '#77736A', ink: '#4A4842' },
+  connector: { fill: '#DCE3EC', badge: '#505C6D', ink: '#505C6D' },
+  entrance: { fill: '#F6F1E7', badge: '#178A50', ink: '#15693F' },
+  accent: { fill: '#FFE0CE', badge: palette.accent, ink: '#A63A0C' },
 } as const;
 
 export type Tone = keyof typeof tones;
@@ -38,14 +47,14 @@ export const roomPaint = (tone: Tone): Paint => ({
 export const paints = {
   /** Hides the platform's own map, which only Android can turn off. */
   backdrop: { fill: GROUND, stroke: GROUND, width: 1 },
-  context: { fill: '#E7E5DF', stroke: '#D6D3CB', width: 1 },
+  context: { fill: '#DFE2E6', stroke: '#D3D7DC', width: 1 },
   /** Half of its stroke shows round `floor`, so that outlines which touch share one outer wall. */
-  shell: { fill: palette.surface, stroke: '#8F8A7F', width: 3 },
+  shell: { fill: palette.surface, stroke: '#858075', width: 3.5 },
   floor: { fill: palette.surface, stroke: palette.surface, width: 0.5 },
-  corridor: { fill: palette.surface, stroke: '#D9D5CC', width: 1 },
-  obstacle: { fill: '#E4E1D9', stroke: WALL, width: 1 },
-  marked: { fill: 'rgba(252, 90, 3, 0.12)', stroke: palette.accent, width: 1.25 },
-  selected: { fill: 'rgba(252, 90, 3, 0.18)', stroke: palette.accent, width: 2 },
+  corridor: { fill: palette.surface, stroke: '#E4E0D8', width: 1 },
+  obstacle: { fill: '#E6E0D4', stroke: WALL, width: 1 },
+  marked: { fill: 'rgba(255, 224, 206, 0.85)', stroke: palette.accent, width: 1.25 },
+  selected: { fill: 'rgba(255, 218, 196, 0.85)', stroke: palette.accent, width: 2 },
   accuracy: { fill: 'rgba(37, 99, 235, 0.1)', stroke: 'rgba(37, 99, 235, 0.35)', width: 1 },
 } satisfies Record<string, Paint>;
 
@@ -70,7 +79,7 @@ export const marks = {
   none: { width: 0, height: 0, anchorY: 0 },
   /** Stairs, a lift, an escalator or a ramp. */
   tile: { width: 20, height: 20, anchorY: 10 },
-  badge: { width: 24, height: 24, anchorY: 12 },
+  badge: { width: 22, height: 22, anchorY: 11 },
   /** A space of the chosen category. */
   match: { width: 30, height: 30, anchorY: 15 },
   /** The selected space, or the end of the route. */

@@ -12,6 +12,7 @@ import { describeSpace } from '@/features/landmarks/describeSpace';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useJourneyActions } from '@/hooks/useJourneyActions';
 import { useKnownStart } from '@/hooks/useKnownStart';
+import { useShownFloor } from '@/hooks/useShownFloor';
 import { useSpaceResults } from '@/hooks/useSpaceResults';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { centreOnSpace, markCategory } from '@/stores/venueStore';
@@ -32,6 +33,8 @@ export function CategorySheet({ category, onHeight }: CategorySheetProps): React
   const { spaces, resultFor } = useSpaceResults({ categoryId: category.id });
   const [expanded, setExpanded] = useState(false);
   const found = t(useKnownStart() ? 'map.foundNearest' : 'map.found', { total: spaces.length });
+  const floor = useShownFloor();
+  const onFloor = spaces.some(({ floorId }) => floorId === floor.id);
   useAnnouncement(`${category.label}\n${found}`);
 
   const spoken = (space: Space): string => {
@@ -41,7 +44,7 @@ export function CategorySheet({ category, onHeight }: CategorySheetProps): React
   return (
     <MapSheet
       title={category.label}
-      subtitle={found}
+      subtitle={onFloor ? found : t('map.noneHere', { found, floor: floor.label })}
       extent={expanded ? styles.expanded : styles.half}
       // The map stays as it is under an expanded list, ready for when it shrinks.
       onHeight={(height) => !expanded && onHeight(height)}

@@ -5,7 +5,8 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { Txt } from '@/components/ui/Txt';
-import { corner, elevation, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
+import { FLOATING } from '@/theme/plan';
+import { corner, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
 
 import { ChoiceList } from './ChoiceList';
 
@@ -61,8 +62,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: gap.sm,
     borderRadius: corner.control,
-    backgroundColor: palette.surface,
-    ...elevation.low,
+    ...FLOATING,
   },
   label: { flexShrink: 1 },
   pressed: { backgroundColor: palette.divider },

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +9,11 @@ import { isInView } from '@/features/floor-plan/framing';
 import type { PlanTap } from '@/features/floor-plan/hitTest';
 import { buildScene, type SceneInput } from '@/features/floor-plan/scene';
 import { buildingsById } from '@/features/venue-index/lookups';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePlanCamera, type PlanFocus, type PlanHandle } from '@/hooks/usePlanCamera';
 import { useVenueMap } from '@/hooks/useVenueMap';
-import { GROUND, marks } from '@/theme/plan';
-import { corner, gap, palette } from '@/theme/tokens';
+import { CREDIT_HEIGHT, FLOATING, GROUND, tones } from '@/theme/plan';
+import { corner, gap, TOUCH_TARGET } from '@/theme/tokens';
 
 import { PlanRenderer } from './PlanRenderer';
 import { PlanTools } from './PlanTools';
@@ -32,23 +33,21 @@ interface FloorCanvasProps extends SceneInput {
 
 /** With less free height than this, controls lie in one row. */
 export const LOW_MAP = 250;
-const CREDIT_HEIGHT = 24;
+/** Stand in for the controls' sizes until they are measured. */
+const USUAL_LEADING = { width: 0, height: 0 };
+const USUAL_TRAILING = { width: TOUCH_TARGET, height: 4 * TOUCH_TARGET + gap.xs };
+
+const reachOf = ({ width, height }: Size): Size => ({
+  width: width + gap.sm,
+  height: height + CREDIT_HEIGHT,
+});
 
 /** A floor's plan with its controls. It fills its parent. */
 export function FloorCanvas(props: FloorCanvasProps): ReactElement {
   const { location } = useVenueMap();
-  const [size, setSize] = useState<Size | null>(null);
+  const [size, measure] = useMeasuredSize(null);
   return (
-    <View
-      testID="floor-canvas"
-      style={styles.canvas}
-      onLayout={({ nativeEvent: { layout } }) => {
-        const { width, height } = layout;
-        // A screen behind another measures zero on the web, and must keep its view.
-        if (width === 0 || height === 0) return;
-        if (width !== size?.width || height !== size.height) setSize({ width, height });
-      }}
-    >
+    <View testID="floor-canvas" style={styles.canvas} onLayout={measure}>
       {size && <MeasuredCanvas key={location.id} size={size} {...props} />}
     </View>
   );
@@ -67,15 +66,14 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
 
   const free = size.height - top - bottom - CREDIT_HEIGHT - gap.xs;
   const low = free < LOW_MAP;
-  // A pin or sign stands above the point that it marks, and the controls lie along the bottom.
-  const edges = {
-    top: top + marks.pin.anchorY + gap.xxs,
-    bottom: bottom + 72,
-    left: gap.md,
-    right: gap.md,
-  };
+  const [leading, measureLeading] = useMeasuredSize(USUAL_LEADING);
+  const [trailing, measureTrailing] = useMeasuredSize(USUAL_TRAILING);
+  const viewport = useMemo(
+    () => ({ ...size, top, bottom, leading: reachOf(leading), trailing: reachOf(trailing) }),
+    [size, top, bottom, leading, trailing],
+  );
   const handle = useRef<PlanHandle>(null);
-  const view = usePlanCamera(handle, scene, size, edges, focus);
+  const view = usePlanCamera(handle, scene, viewport, focus);
   const browse = (): void => {
     view.release();
     props.onBrowse?.();
@@ -103,9 +101,8 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
           ref={handle}
           scene={scene}
           camera={view.camera}
-          size={size}
+          viewport={viewport}
           farthest={view.farthest}
-          coveredBottom={bottom}
           onRest={view.settle}
           onPass={view.pass}
           onTap={(tap) => props.onTap?.(tap)}
@@ -132,13 +129,18 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
             )
           )}
         </View>
-        <View style={[styles.corner, styles.leading]}>{props.leading?.(free)}</View>
-        <View style={[styles.corner, styles.trailing, low && styles.row]}>
+        <View onLayout={measureLeading} style={[styles.corner, styles.leading]}>
+          {props.leading?.(free)}
+        </View>
+        <View
+          onLayout={measureTrailing}
+          style={[styles.corner, styles.trailing, low && styles.row]}
+        >
           {props.trailing}
           <PlanTools inRow={low} onZoom={zoom} onFit={fit} />
         </View>
         {map.location.attribution ? (
-          <Txt variant="caption" colour="inkSoft" allowFontScaling={false} style={styles.credit}>
+          <Txt variant="caption" allowFontScaling={false} style={styles.credit}>
             {map.location.attribution}
           </Txt>
         ) : null}
@@ -155,7 +157,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.sm,
     paddingVertical: gap.xxs,
     borderRadius: corner.control,
-    backgroundColor: palette.surface,
+    ...FLOATING,
     pointerEvents: 'none',
   },
   spoken: { position: 'absolute', width: 1, height: 1 },
@@ -172,6 +174,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.xxs,
     borderRadius: gap.xxs,
     backgroundColor: GROUND,
+    color: tones.connector.ink,
     fontSize: 9,
     lineHeight: 11,
     textAlign: 'right',

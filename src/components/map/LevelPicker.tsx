@@ -1,15 +1,18 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import Layers from 'lucide-react-native/icons/layers';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { GlyphButton } from '@/components/ui/GlyphButton';
 import { toggleState } from '@/components/ui/toggleState';
 import { Txt } from '@/components/ui/Txt';
 import { floorsByBuilding, floorsById } from '@/features/venue-index/lookups';
 import { useVenueMap } from '@/hooks/useVenueMap';
-import { corner, elevation, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
+import { FLOATING } from '@/theme/plan';
+import { corner, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
 
 import { ChoiceButton } from './ChoiceButton';
-import type { Choice } from './ChoiceList';
+import { ChoiceList, type Choice } from './ChoiceList';
 import { MatchCount } from './MatchCount';
 
 interface LevelPickerProps {
@@ -21,9 +24,8 @@ interface LevelPickerProps {
   room?: number;
 }
 
-/** Half a row shows that the list scrolls. */
-const MOST_ROWS = 5.5;
-const FEWEST_ROWS = 3.5;
+const MOST_ROWS = 6;
+const FEWEST_ROWS = 4;
 const SHARE_OF_MAP = 0.65;
 
 /** The building's floors, highest first. */
@@ -46,7 +48,7 @@ export function LevelPicker({
       return { id, label, count, spokenLabel };
     });
   const list = { title: t('map.floors'), choices, chosenId: floorId, onChoose: onChange };
-  const rows = Math.min(Math.floor((room * SHARE_OF_MAP) / TOUCH_TARGET - 0.5) + 0.5, MOST_ROWS);
+  const rows = Math.min(Math.floor((room * SHARE_OF_MAP) / TOUCH_TARGET), MOST_ROWS);
   if (rows >= Math.min(FEWEST_ROWS, choices.length)) return <LevelColumn {...list} rows={rows} />;
   return (
     <ChoiceButton
@@ -66,17 +68,32 @@ interface LevelColumnProps {
   rows: number;
 }
 
-function LevelColumn({ title, choices, chosenId, onChoose, rows }: LevelColumnProps): ReactElement {
+/** When the floors do not fit they scroll, and the top row opens the whole list. */
+function LevelColumn({ rows, ...list }: LevelColumnProps): ReactElement {
+  const { title, choices, chosenId, onChoose } = list;
+  const { t } = useTranslation();
+  const [listed, setListed] = useState(false);
   const scroller = useRef<ScrollView>(null);
-  const height = (choices.length <= Math.ceil(rows) ? choices.length : rows) * TOUCH_TARGET;
+  const scrolls = choices.length > rows;
+  const height = (scrolls ? rows - 1 : choices.length) * TOUCH_TARGET;
   const index = choices.findIndex(({ id }) => id === chosenId);
-  const y = Math.max((index + 0.5) * TOUCH_TARGET - height / 2, 0);
+  const y = scrolls ? Math.max(index - Math.floor((rows - 1) / 2), 0) * TOUCH_TARGET : 0;
   useEffect(() => {
-    scroller.current?.scrollTo({ y, animated: false });
-  }, [y]);
+    if (scrolls) scroller.current?.scrollTo({ y, animated: false });
+  }, [scrolls, y]);
 
   return (
     <View role="group" aria-label={title} style={styles.column}>
+      {scrolls && (
+        <View style={styles.all}>
+          <GlyphButton
+            icon={Layers}
+            label={t('map.allFloors', { total: choices.length })}
+            onPress={() => setListed(true)}
+          />
+        </View>
+      )}
+      {listed && <ChoiceList {...list} onClose={() => setListed(false)} />}
       <ScrollView
         ref={scroller}
         style={[styles.scroller, { height }]}
@@ -117,9 +134,9 @@ const styles = StyleSheet.create({
   column: {
     maxWidth: 148,
     borderRadius: corner.control,
-    backgroundColor: palette.surface,
-    ...elevation.low,
+    ...FLOATING,
   },
+  all: { alignItems: 'center', borderBottomWidth: 1, borderColor: palette.divider },
   scroller: { flexGrow: 0, borderRadius: corner.control },
   level: {
     height: TOUCH_TARGET,

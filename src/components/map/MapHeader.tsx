@@ -12,7 +12,8 @@ import { SampleTag } from '@/components/venues/SampleTag';
 import { paths } from '@/constants/paths';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { markCategory } from '@/stores/venueStore';
-import { corner, elevation, gap, palette } from '@/theme/tokens';
+import { FLOATING } from '@/theme/plan';
+import { corner, gap, palette } from '@/theme/tokens';
 
 interface MapHeaderProps {
   categoryId: string | null;
@@ -42,7 +43,11 @@ export const MapHeader = memo(function MapHeader({
           <SampleTag />
         </View>
       </Pressable>
-      {showsChips && <CategoryPills selectedId={categoryId} onSelect={markCategory} />}
+      {showsChips && (
+        <View style={styles.chips}>
+          <CategoryPills selectedId={categoryId} onSelect={markCategory} />
+        </View>
+      )}
     </>
   );
 });
@@ -58,9 +63,10 @@ const styles = StyleSheet.create({
     marginHorizontal: gap.sm,
     paddingHorizontal: gap.md,
     borderRadius: corner.pill,
-    backgroundColor: palette.surface,
-    ...elevation.low,
+    ...FLOATING,
   },
   pressed: { backgroundColor: palette.divider },
   label: { flex: 1 },
+  // Lines the first chip up with the bar, whose margin is narrower than a page's.
+  chips: { marginHorizontal: gap.sm - gap.gutter },
 });

@@ -27,14 +27,14 @@ export const OverlayMarker = memo(function OverlayMarker({
     return () => clearTimeout(timer);
   }, [stage]);
 
-  const { height, anchorY, mark } = label.form;
+  const { width, height, anchorX, anchorY, mark } = label.form;
   return (
     <Marker
       identifier={identifier}
       coordinate={{ latitude, longitude }}
       // Google reads the anchor and Apple the offset.
-      anchor={{ x: 0.5, y: anchorY / height }}
-      centerOffset={{ x: 0, y: height / 2 - anchorY }}
+      anchor={{ x: anchorX / width, y: anchorY / height }}
+      centerOffset={{ x: width / 2 - anchorX, y: height / 2 - anchorY }}
       tracksViewChanges={stage !== 'painted'}
       zIndex={mark === 'dot' ? 1 : 0}
     >

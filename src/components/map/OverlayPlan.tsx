@@ -34,6 +34,9 @@ const BACKDROP_RADIUS_M = 20_000;
 /** Apple does not say who moved the map, so a move this soon after one of ours is taken as ours. */
 const OWN_MOVE_MS = 1000;
 
+/** Apple's notice stands beside its logo, and both stay above a sheet. */
+const LEGAL_LEFT = 64;
+
 /** A flat, north-up view with nothing of the provider's own in it. */
 const BARE_MAP: MapViewProps = {
   mapType: Platform.OS === 'android' ? 'none' : 'mutedStandard',
@@ -55,7 +58,7 @@ const BARE_MAP: MapViewProps = {
   },
 };
 
-function draw(overlay: Overlay): ReactElement {
+function draw(overlay: Overlay, order: number): ReactElement {
   const { key, coordinates } = overlay;
   if ('paint' in overlay) {
     const { fill, stroke, width } = overlay.paint;
@@ -83,6 +86,8 @@ function draw(overlay: Overlay): ReactElement {
       lineDashPattern={dash?.map((length) => length * dashUnit)}
       lineCap={dash ? 'butt' : 'round'}
       lineJoin="round"
+      // Google reads this for lines, though not for polygons.
+      zIndex={order + 1}
       tappable={false}
     />
   );
@@ -90,9 +95,9 @@ function draw(overlay: Overlay): ReactElement {
 
 /** Draws the scene as overlays on the platform's map, which supplies the view and its gestures. */
 export function OverlayPlan(props: RendererProps & { onReady: () => void }): ReactElement {
-  const { ref, scene, camera, size, coveredBottom, onRest, onTap, onBrowse, onReady } = props;
+  const { ref, scene, camera, viewport, onRest, onTap, onBrowse, onReady } = props;
   const { plane, plan } = scene;
-  const { labels, arrows } = useSceneDetail(scene, camera, size, MOST_LABELS);
+  const { labels, arrows } = useSceneDetail(scene, camera, viewport, MOST_LABELS);
   const floor = useMemo(() => {
     const backdrop = layerOf('backdrop', [circleOf(middleOf(plan.bounds), BACKDROP_RADIUS_M)]);
     const { overlays, stamp } = stackOverlays(plane, [...backdrop, ...plan.layers]);
@@ -105,7 +110,7 @@ export function OverlayPlan(props: RendererProps & { onReady: () => void }): Rea
 
   const view = useRef<MapView>(null);
   const calm = useReducedMotion();
-  const [initialRegion] = useState(() => regionOf(plane, camera, size));
+  const [initialRegion] = useState(() => regionOf(plane, camera, viewport));
   const [target, setTarget] = useState(camera);
   const [ready, setReady] = useState(false);
   const [laidOut, setLaidOut] = useState(false);
@@ -114,7 +119,7 @@ export function OverlayPlan(props: RendererProps & { onReady: () => void }): Rea
 
   const move = useEffectEvent(() => {
     movedAt.current = Date.now();
-    view.current?.animateToRegion(regionOf(plane, target, size), calm ? 0 : motionMs.slow);
+    view.current?.animateToRegion(regionOf(plane, target, viewport), calm ? 0 : motionMs.slow);
     // Apple reports no region until it has begun to draw, so the labels do not wait for one.
     onRest(target);
   });
@@ -130,7 +135,8 @@ export function OverlayPlan(props: RendererProps & { onReady: () => void }): Rea
       testID="overlay-plan"
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
-      legalLabelInsets={{ top: 0, right: 0, left: gap.sm, bottom: coveredBottom + gap.xxs }}
+      appleLogoInsets={{ top: 0, right: 0, left: gap.sm, bottom: viewport.bottom + gap.xxs }}
+      legalLabelInsets={{ top: 0, right: 0, left: LEGAL_LEFT, bottom: viewport.bottom + gap.xxs }}
       onLayout={() => setLaidOut(true)}
       onMapReady={() => {
         setReady(true);
@@ -142,7 +148,7 @@ export function OverlayPlan(props: RendererProps & { onReady: () => void }): Rea
       }}
       onPanDrag={onBrowse}
       onRegionChangeComplete={(region) => {
-        if (ready && region.longitudeDelta > 0) onRest(cameraOf(plane, region, size));
+        if (ready && region.longitudeDelta > 0) onRest(cameraOf(plane, region, viewport));
       }}
       // Apple fires every polygon under a tap, holes or not, so the scene decides what was hit.
       onPress={({ nativeEvent: { action, coordinate } }) => {

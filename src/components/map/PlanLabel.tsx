@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 
-import { isPoint, type Candidate, type Form } from '@/features/floor-plan/labels';
+import { isPoint, type Form, type Side } from '@/features/floor-plan/labelForms';
+import type { Candidate } from '@/features/floor-plan/labels';
 import { LABEL_TEXT, marks, tones, type Mark } from '@/theme/plan';
 import { corner, palette, typeface } from '@/theme/tokens';
 
@@ -13,6 +14,7 @@ interface PlanLabelProps extends Pick<Candidate, 'tone' | 'symbol'> {
 
 const ICON_SIZE: Partial<Record<Mark, number>> = { badge: 12, pin: 18 };
 const TAIL = 8;
+const TAIL_HALF_WIDTH = 6;
 
 /** Fills exactly the box that was kept free for it. Both renderers draw labels with this. */
 export const PlanLabel = memo(function PlanLabel({
@@ -20,9 +22,8 @@ export const PlanLabel = memo(function PlanLabel({
   tone,
   symbol,
 }: PlanLabelProps): ReactElement {
-  const { mark, lines, width, height } = form;
-  const { ink } = tones[tone];
-  const fill = tone === 'accent' ? palette[mark === 'sign' ? 'ink' : 'accent'] : ink;
+  const { mark, lines, side, width, height, anchorX } = form;
+  const { ink, badge } = tones[tone];
   const icon = symbol && (
     <SymbolIcon
       symbol={symbol}
@@ -34,37 +35,59 @@ export const PlanLabel = memo(function PlanLabel({
     <Text
       allowFontScaling={false}
       numberOfLines={lines.length}
-      style={[styles.text, mark === 'sign' ? styles.signText : [styles.name, { color: ink }]]}
+      style={[
+        styles.text,
+        mark === 'sign' ? styles.signText : [styles.name, names[side], { color: ink }],
+      ]}
     >
       {lines.join('\n')}
     </Text>
   );
-  const hangs = mark === 'sign' && form.anchorY === 0;
-  const coloured = mark !== 'tile' && !isPoint(form);
-  return (
-    <View
-      testID={isPoint(form) ? `plan-${mark}` : `plan-label-${mark}`}
-      style={[styles.label, hangs && styles.hanging, { width, height }]}
-    >
-      {mark !== 'none' && (
-        <View style={[styles[mark], coloured && { backgroundColor: fill }]}>
+  const testID = isPoint(form) ? `plan-${mark}` : `plan-label-${mark}`;
+
+  if (mark === 'sign') {
+    const fill = tone === 'accent' ? palette.ink : badge;
+    const hangs = side === 'below';
+    return (
+      <View testID={testID} style={[hangs && styles.hanging, { width, height }]}>
+        <View style={[styles.sign, { backgroundColor: fill }]}>
           {icon}
-          {mark === 'sign' && text}
+          {text}
         </View>
-      )}
-      {(mark === 'pin' || mark === 'sign') && (
         <View
           style={[
             styles.tail,
-            mark === 'pin' && styles.pinTail,
             hangs && styles.upturned,
-            { borderTopColor: fill },
+            { marginLeft: anchorX - TAIL_HALF_WIDTH, borderTopColor: fill },
           ]}
         />
+      </View>
+    );
+  }
+  const coloured = mark !== 'tile' && !isPoint(form);
+  return (
+    <View testID={testID} style={[layouts[side], { width, height }]}>
+      {mark !== 'none' && (
+        <View style={[styles[mark], coloured && { backgroundColor: badge }]}>{icon}</View>
       )}
-      {mark !== 'sign' && text}
+      {mark === 'pin' && <View style={[styles.tail, styles.pinTail, { borderTopColor: badge }]} />}
+      {text}
     </View>
   );
+});
+
+const layouts = StyleSheet.create<Record<Side, ViewStyle>>({
+  below: { alignItems: 'center' },
+  above: { alignItems: 'center', flexDirection: 'column-reverse' },
+  right: { alignItems: 'center', flexDirection: 'row' },
+  left: { alignItems: 'center', flexDirection: 'row-reverse' },
+});
+
+const names = StyleSheet.create<Record<Side, TextStyle>>({
+  below: { alignSelf: 'stretch' },
+  above: { alignSelf: 'stretch' },
+  right: { flex: 1, paddingLeft: 2, textAlign: 'left' },
+  left: { flex: 1, paddingRight: 2, textAlign: 'right' },
 });
 
 const disc = (mark: Mark, borderWidth: number): ViewStyle => ({
@@ -91,10 +114,9 @@ const halo = Platform.select<TextStyle & { textShadow?: string }>({
 });
 
 const styles = StyleSheet.create({
-  label: { alignItems: 'center' },
   hanging: { flexDirection: 'column-reverse' },
   text: { ...LABEL_TEXT, fontFamily: typeface.semibold, textAlign: 'center', userSelect: 'none' },
-  name: { alignSelf: 'stretch', ...halo },
+  name: halo,
   signText: { color: palette.surface },
   tile: {
     ...disc('tile', 1),
@@ -118,8 +140,9 @@ const styles = StyleSheet.create({
   },
   tail: {
     borderTopWidth: TAIL,
-    borderLeftWidth: 6,
-    borderRightWidth: 6,
+    width: 2 * TAIL_HALF_WIDTH,
+    borderLeftWidth: TAIL_HALF_WIDTH,
+    borderRightWidth: TAIL_HALF_WIDTH,
     borderColor: 'transparent',
   },
   pinTail: { marginTop: -3, marginBottom: marks.pin.height - marks.pin.width - TAIL + 3 },

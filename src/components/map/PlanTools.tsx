@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { corner, elevation, palette } from '@/theme/tokens';
+import { FLOATING } from '@/theme/plan';
+import { corner } from '@/theme/tokens';
 
 interface PlanToolsProps {
   /** Lays the buttons side by side, where the map is low. */
@@ -27,6 +28,6 @@ export function PlanTools({ inRow, onZoom, onFit }: PlanToolsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  tools: { borderRadius: corner.control, backgroundColor: palette.surface, ...elevation.low },
+  tools: { borderRadius: corner.control, ...FLOATING },
   row: { flexDirection: 'row' },
 });

@@ -5,6 +5,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { hitTest } from '@/features/floor-plan/hitTest';
+import type { PlacedLabel } from '@/features/floor-plan/labels';
 import { useLiveCamera } from '@/hooks/useLiveCamera';
 import { usePlanGestures } from '@/hooks/usePlanGestures';
 import { useSceneDetail } from '@/hooks/useSceneDetail';
@@ -19,18 +20,29 @@ const OVERDRAW = Platform.OS === 'web' ? 700 : 160;
 const MOST_STRETCH = 2.2;
 const MOST_LABELS = 120;
 
+/** Keys by icon and not by space, so that a new floor moves the views of the last and mounts few. */
+function slotsOf(labels: PlacedLabel[]): string[] {
+  const used = new Map<string, number>();
+  return labels.map(({ candidate: { symbol }, form }) => {
+    const look = `${form.mark} ${typeof symbol === 'string' ? symbol : symbol?.id}`;
+    used.set(look, (used.get(look) ?? 0) + 1);
+    return `${used.get(look)} ${look}`;
+  });
+}
+
 /**
  * Draws the scene once for `camera`, and moves that drawing by transform during a gesture.
  * The outer transform knows only the live camera and the inner one only the drawn camera, so a
  * redraw never has to land on the same frame as an update from the UI thread.
  */
 export function SvgPlan(props: RendererProps): ReactElement {
-  const { ref, scene, camera, size, farthest, onRest, onPass, onTap, onBrowse } = props;
-  const { labels, arrows } = useSceneDetail(scene, camera, size, MOST_LABELS);
+  const { ref, scene, camera, viewport, farthest, onRest, onPass, onTap, onBrowse } = props;
+  const { labels, arrows } = useSceneDetail(scene, camera, viewport, MOST_LABELS);
+  const slots = slotsOf(labels);
   const surface = useRef<View>(null);
   const live = useLiveCamera(camera, onRest);
   const gesture = usePlanGestures(surface, live, {
-    size,
+    size: viewport,
     farthest,
     onBrowse,
     onTap: (at) => onTap(hitTest(scene, labels, at, camera.resolution)),
@@ -38,12 +50,12 @@ export function SvgPlan(props: RendererProps): ReactElement {
   useImperativeHandle(ref, () => ({ moveTo: live.glideTo }), [live]);
 
   const { x, y, resolution } = live;
-  const width = size.width + 2 * OVERDRAW;
-  const height = size.height + 2 * OVERDRAW;
+  const width = viewport.width + 2 * OVERDRAW;
+  const height = viewport.height + 2 * OVERDRAW;
   useAnimatedReaction(
     () => {
-      const across = 2 * Math.abs(x.get() - camera.x) + size.width * resolution.get();
-      const down = 2 * Math.abs(y.get() - camera.y) + size.height * resolution.get();
+      const across = 2 * Math.abs(x.get() - camera.x) + viewport.width * resolution.get();
+      const down = 2 * Math.abs(y.get() - camera.y) + viewport.height * resolution.get();
       const outrun =
         across > width * camera.resolution ||
         down > height * camera.resolution ||
@@ -54,7 +66,7 @@ export function SvgPlan(props: RendererProps): ReactElement {
       if (!stale || stale === before) return;
       scheduleOnRN(onPass, { x: x.get(), y: y.get(), resolution: resolution.get() });
     },
-    [camera, size],
+    [camera, viewport],
   );
   const toScreen = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / resolution.get() }, { translateX: -x.get() }, { translateY: y.get() }],
@@ -78,9 +90,9 @@ export function SvgPlan(props: RendererProps): ReactElement {
               width={width}
               height={height}
             />
-            {labels.map(({ candidate: { key, at, tone, symbol }, form }) => (
+            {labels.map(({ candidate: { at, tone, symbol }, form }, index) => (
               <View
-                key={key}
+                key={slots[index]}
                 style={[
                   styles.place,
                   form.mark === 'dot' && styles.uppermost,
@@ -107,9 +119,8 @@ interface SteadyLabelProps extends ComponentProps<typeof PlanLabel> {
 
 /** Undoes the live zoom, about its place, to stay one size on the screen. */
 const SteadyLabel = memo(function SteadyLabel({ steady, ...label }: SteadyLabelProps) {
-  const { width, anchorY } = label.form;
-  const left = Math.round(width / 2);
-  const box = { left: -left, top: -anchorY, transformOrigin: `${left}px ${anchorY}px` };
+  const { anchorX, anchorY } = label.form;
+  const box = { left: -anchorX, top: -anchorY, transformOrigin: `${anchorX}px ${anchorY}px` };
   return (
     <Animated.View style={[styles.label, box, steady]}>
       <PlanLabel {...label} />

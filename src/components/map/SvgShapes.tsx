@@ -44,7 +44,7 @@ export const SvgShapes = memo(function SvgShapes({
   const { x, y, resolution } = camera;
   const point = resolution * UNITS;
   // From far away, walls of full weight would blacken the plan.
-  const wall = point * Math.min(Math.max(0.35 / resolution, 0.5), 1);
+  const wall = point * Math.min(Math.max(0.35 / resolution, 0.55), 1);
   return (
     <Svg width={width} height={height}>
       <G

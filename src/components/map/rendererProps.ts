@@ -1,8 +1,9 @@
 import type { Ref } from 'react';
 
-import type { Camera, Size } from '@/features/floor-plan/camera';
+import type { Camera } from '@/features/floor-plan/camera';
 import type { PlanTap } from '@/features/floor-plan/hitTest';
 import type { Scene } from '@/features/floor-plan/scene';
+import type { Viewport } from '@/features/floor-plan/viewport';
 import type { PlanHandle } from '@/hooks/usePlanCamera';
 
 /** What both renderers take. `onRest` and `onPass` keep their identity. */
@@ -11,11 +12,9 @@ export interface RendererProps {
   scene: Scene;
   /** Where the view starts, and afterwards what it last reported. */
   camera: Camera;
-  size: Size;
+  viewport: Viewport;
   /** The coarsest resolution that a gesture may reach. */
   farthest: number;
-  /** The height that a sheet covers. */
-  coveredBottom: number;
   onRest: (camera: Camera) => void;
   /** A moving view has outrun what is drawn. */
   onPass: (camera: Camera) => void;

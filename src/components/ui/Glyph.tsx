@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, iconSize, palette, type Colour } from '@/theme/tokens';
@@ -15,7 +15,12 @@ interface GlyphProps {
 const DISC_RATIO = 2.2;
 
 /** A decorative icon, hidden from screen readers. */
-export function Glyph({ icon: Icon, size = 'md', colour = 'ink', disc }: GlyphProps): ReactElement {
+export const Glyph = memo(function Glyph({
+  icon: Icon,
+  size = 'md',
+  colour = 'ink',
+  disc,
+}: GlyphProps): ReactElement {
   const side = Math.round(iconSize[size] * DISC_RATIO);
   return (
     <View
@@ -25,7 +30,7 @@ export function Glyph({ icon: Icon, size = 'md', colour = 'ink', disc }: GlyphPr
       <Icon size={iconSize[size]} color={palette[colour]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },

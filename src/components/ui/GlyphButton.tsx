@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { corner, elevation, palette, TOUCH_TARGET, type Colour } from '@/theme/tokens';
+import { FLOATING } from '@/theme/plan';
+import { corner, TOUCH_TARGET, type Colour } from '@/theme/tokens';
 
 import { Glyph } from './Glyph';
 
@@ -46,6 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: corner.pill,
   },
-  floating: { backgroundColor: palette.surface, ...elevation.low },
+  floating: FLOATING,
   pressed: { opacity: 0.55 },
 });

@@ -9,7 +9,14 @@ import { perVenue } from '@/features/venue-index/perVenue';
 import { paints, roomPaint, type Paint, type Tone } from '@/theme/plan';
 import type { Floor, Space, VenueMap } from '@/types/venue';
 
-import { footprints, nearestDrawnFloor, shapesOf, venuePlane, type PlanShape } from './floorShapes';
+import {
+  footprints,
+  nearestDrawnFloor,
+  shapesOf,
+  underlayOf,
+  venuePlane,
+  type PlanShape,
+} from './floorShapes';
 import type { Candidate } from './labels';
 import { buildingLabel, connectorLabels, isConnector, spaceLabels } from './planLabels';
 import { boundsOf, cornersOf, type Bounds, type Shape } from './shapes';
@@ -81,6 +88,8 @@ function buildPlan(map: VenueMap, floor: Floor): FloorPlan {
   const outlines = shapes.filter(({ kind }) => kind === 'outline');
   const corridors = shapes.filter(({ kind }) => kind === 'corridor');
   const names = new Set(spaces.map(({ name }) => name));
+  const labels = spaceLabels(map, spaces, shapesBySpace);
+  const bare = labels.every(({ tone }) => tone === 'connector');
   return {
     floor,
     spaces,
@@ -89,18 +98,18 @@ function buildPlan(map: VenueMap, floor: Floor): FloorPlan {
     standIn,
     bounds: extentOf(map, floor, standIn?.shapes ?? shapes, spaces),
     layers: [
-      ...layerOf(
-        'context',
-        [...neighbours, standIn].flatMap((each) => each?.shapes ?? []),
-      ),
+      ...layerOf('context', [
+        ...neighbours.flatMap((each) => each.shapes),
+        ...(standIn?.shapes ?? underlayOf(map, floor, outlines)),
+      ]),
       ...layerOf('shell', outlines),
       ...layerOf('floor', outlines),
       ...layerOf('corridor', corridors),
       ...roomLayers(map, shapes, spaces),
     ],
     candidates: [
-      ...spaceLabels(map, spaces, shapesBySpace),
-      ...connectorLabels(shapesBySpace.get(null) ?? []),
+      ...labels,
+      ...connectorLabels(shapesBySpace.get(null) ?? [], bare),
       ...neighbours.filter(({ building }) => !names.has(building.name)).map(buildingLabel),
     ].sort((a, b) => a.rank - b.rank),
   };

@@ -3,7 +3,7 @@ import { floorsByBuilding, groundFloor, planFeatures } from '@/features/venue-in
 import { perVenue } from '@/features/venue-index/perVenue';
 import type { Building, Floor, PlanFeature, Ring, ShapeKind, VenueMap } from '@/types/venue';
 
-import { shapeOf, type Shape } from './shapes';
+import { boundsOf, cornersOf, shapeOf, type Shape } from './shapes';
 
 export interface PlanShape extends Shape {
   kind: ShapeKind;
@@ -47,22 +47,51 @@ export function shapesOf(map: VenueMap, features: PlanFeature[]): PlanShape[] {
   return shapes.sort((a, b) => b.area - a.area);
 }
 
+const outlinesOf = (map: VenueMap, floor: Floor): PlanShape[] =>
+  shapesOf(
+    map,
+    planFeatures(map, floor).filter((each) => each.properties.kind === 'outline'),
+  );
+
+const areaOf = (shapes: Shape[]): number => shapes.reduce((sum, { area }) => sum + area, 0);
+
 /** The ground floor's outline, for each building that has one. */
 export const footprints = perVenue((map): Footprint[] =>
   map.buildings.flatMap((building) => {
     const floor = groundFloor(map, building.id);
     if (!floor) return [];
-    const outlines = planFeatures(map, floor).filter((each) => each.properties.kind === 'outline');
-    const shapes = shapesOf(map, outlines);
+    const shapes = outlinesOf(map, floor);
     return shapes.length > 0 ? [{ building, groundFloorId: floor.id, shapes }] : [];
   }),
 );
 
-/** The nearest floor of the same building that has a plan; the lower one wins a tie. */
-export function nearestDrawnFloor(map: VenueMap, floor: Floor): Floor | undefined {
+/** The building's floors, nearest first; the lower one wins a tie. */
+function floorsAround(map: VenueMap, floor: Floor): Floor[] {
   const away = (other: Floor): number => Math.abs(other.level - floor.level);
-  return floorsByBuilding(map)
-    .get(floor.buildingId)
-    ?.filter((other) => planFeatures(map, other).length > 0)
-    .sort((a, b) => away(a) - away(b) || a.level - b.level)[0];
+  const floors = [...floorsByBuilding(map).get(floor.buildingId)!];
+  return floors.sort((a, b) => away(a) - away(b) || a.level - b.level);
+}
+
+/** A floor that covers less of its own extent than this is scattered, like a station's exits. */
+const SCATTERED = 0.05;
+const MUCH_LARGER = 3;
+
+/** The outline that places a loft or a scattered floor in its building. Few plans are read for it. */
+export function underlayOf(map: VenueMap, floor: Floor, outlines: Shape[]): Shape[] {
+  if (outlines.length === 0) return [];
+  const { minX, maxX, minY, maxY } = boundsOf(outlines.flatMap(({ bounds }) => cornersOf(bounds)));
+  const area = areaOf(outlines);
+  if (area < (maxX - minX) * (maxY - minY) * SCATTERED) {
+    for (const other of floorsAround(map, floor)) {
+      const shapes = outlinesOf(map, other);
+      if (areaOf(shapes) > area * MUCH_LARGER) return shapes;
+    }
+  }
+  const own = footprints(map).find(({ building }) => building.id === floor.buildingId);
+  return own && areaOf(own.shapes) > area ? own.shapes : [];
+}
+
+/** The nearest floor of the same building that has a plan. */
+export function nearestDrawnFloor(map: VenueMap, floor: Floor): Floor | undefined {
+  return floorsAround(map, floor).find((other) => planFeatures(map, other).length > 0);
 }

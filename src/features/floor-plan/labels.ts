@@ -1,33 +1,23 @@
 import type { PlanePoint } from '@/features/geometry/plane';
-import { LABEL_TEXT, marks, type Mark, type Tone } from '@/theme/plan';
+import type { Mark, Tone } from '@/theme/plan';
 import type { Category, EdgeKind } from '@/types/venue';
 
-import { textWidth } from './lettering';
-import { overlap, within, type Bounds } from './shapes';
+import { isPoint, type Form } from './labelForms';
+import { cornersOf, crosses, overlap, within, type Bounds } from './shapes';
 
 export type PlanSymbol = Category | EdgeKind | 'entrance' | 'landmark' | 'place' | 'finish';
-
-/** One way to draw a label, in a box of screen points that is centred across its place. */
-export interface Form {
-  mark: Mark;
-  lines: string[];
-  width: number;
-  height: number;
-  /** From the top of the box down to the place. */
-  anchorY: number;
-  /** The coarsest resolution at which it shows. */
-  showsFrom: number;
-}
 
 export interface Candidate {
   key: string;
   at: PlanePoint;
-  /** Lower ranks are placed first. */
+  /** Lower ranks are placed first. Those under 1 were asked for, and show even under a control. */
   rank: number;
   tone: Tone;
   symbol: PlanSymbol | null;
   /** Fullest first. */
   forms: Form[];
+  /** Its last form, a bare icon, takes its place before any name does. */
+  essential?: boolean;
   /** What a tap on it selects, or the floor that it opens. */
   spaceId?: string;
   floorId?: string;
@@ -40,54 +30,74 @@ export interface PlacedLabel {
   box: Bounds;
 }
 
-const HALO = 2;
-/** Screen points kept free round a label. Connectors keep more, or they would carpet a station. */
-const CLEARANCE: Partial<Record<Mark, number>> = { tile: 12, badge: 6 };
-const LEAST_CLEARANCE = 2;
+/** What labels keep clear of besides each other, on the ground. */
+export interface Clutter {
+  /** No label is cut by its edge. */
+  screen: Bounds;
+  controls: Bounds[];
+  route: PlanePoint[][];
+}
 
-export function formOf(mark: Mark, lines: string[] = [], showsFrom = Infinity): Form {
-  const { width, height, anchorY } = marks[mark];
-  const across = lines.reduce((widest, line) => Math.max(widest, textWidth(line) + 2 * HALO), 0);
-  if (mark === 'sign') return { mark, lines, showsFrom, width: width + across, height, anchorY };
-  const down = lines.length * LABEL_TEXT.lineHeight;
+/** Screen points between two marks of a kind, which would otherwise carpet a station. */
+const SPACING: Partial<Record<Mark, number>> = { tile: 10, badge: 5 };
+const LEAST_SPACING = 2;
+
+function boxOf({ x, y }: PlanePoint, form: Form, resolution: number): Bounds {
+  const minX = x - form.anchorX * resolution;
+  const maxY = y + form.anchorY * resolution;
   return {
-    mark,
-    lines,
-    showsFrom,
-    width: Math.max(width, across),
-    height: height + down,
-    anchorY: mark === 'none' ? Math.round(down / 2) : anchorY,
+    minX,
+    maxX: minX + form.width * resolution,
+    minY: maxY - form.height * resolution,
+    maxY,
   };
 }
 
-function boxOf({ x, y }: PlanePoint, form: Form, resolution: number): Bounds {
-  const half = (form.width / 2) * resolution;
-  const maxY = y + form.anchorY * resolution;
-  return { minX: x - half, maxX: x + half, minY: maxY - form.height * resolution, maxY };
-}
+const isWhole = (box: Bounds, { screen, controls }: Clutter): boolean =>
+  (!overlap(box, screen) || cornersOf(box).every((corner) => within(screen, corner))) &&
+  !controls.some((control) => overlap(box, control));
 
-/** The start and the position are points with no text, and show whatever lies near them. */
-export const isPoint = ({ mark }: Form): boolean => mark === 'start' || mark === 'dot';
-
-/** Gives each candidate in `view`, in order, the fullest of its forms that touches no other. */
+/** Gives each candidate in `view`, in order, the fullest of its forms that touches nothing else. */
 export function placeLabels(
   candidates: readonly Candidate[],
   view: Bounds,
   resolution: number,
   most: number,
+  clutter: Clutter = { screen: view, controls: [], route: [] },
 ): PlacedLabel[] {
   const placed: PlacedLabel[] = [];
-  for (const candidate of candidates) {
-    if (placed.length === most) break;
-    if (!within(view, candidate.at)) continue;
-    for (const form of candidate.forms) {
-      if (resolution > form.showsFrom) continue;
-      const box = boxOf(candidate.at, form, resolution);
-      const clearance = (CLEARANCE[form.mark] ?? LEAST_CLEARANCE) * resolution;
-      if (!isPoint(form) && placed.some((other) => overlap(box, other.box, clearance))) continue;
-      placed.push({ candidate, form, box });
-      break;
-    }
+  const isFree = ({ candidate, form, box }: PlacedLabel): boolean =>
+    isPoint(form) ||
+    !placed.some((other) => {
+      const alike = form.mark === other.form.mark && form.lines.length === 0;
+      const spacing = (alike && SPACING[form.mark]) || LEAST_SPACING;
+      return other.candidate !== candidate && overlap(box, other.box, spacing * resolution);
+    });
+  const isSeen = (label: PlacedLabel): boolean => isWhole(label.box, clutter) && isFree(label);
+  const isClear = (label: PlacedLabel): boolean =>
+    isSeen(label) && !clutter.route.some((line) => crosses(line, label.box));
+
+  function place(candidate: Candidate, forms: Form[]): void {
+    const earlier = candidate.essential
+      ? placed.findIndex((its) => its.candidate === candidate)
+      : -1;
+    if (earlier < 0 && placed.length >= most) return;
+    const options = forms
+      .filter(({ showsFrom }) => resolution <= showsFrom)
+      .map((form) => ({ candidate, form, box: boxOf(candidate.at, form, resolution) }));
+    const label =
+      options.find(isClear) ??
+      (candidate.rank < 1
+        ? (options.find(isSeen) ?? options.find(isFree))
+        : options.find((option) => option.form.lines.length === 0 && isSeen(option)));
+    if (label) placed[earlier < 0 ? placed.length : earlier] = label;
   }
+
+  const inView = candidates.filter(({ at }) => within(view, at));
+  for (const candidate of inView) {
+    if (candidate.rank < 1) place(candidate, candidate.forms);
+    else if (candidate.essential) place(candidate, candidate.forms.slice(-1));
+  }
+  for (const candidate of inView) if (candidate.rank >= 1) place(candidate, candidate.forms);
   return placed;
 }

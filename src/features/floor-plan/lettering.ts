@@ -31,17 +31,17 @@ function fitting(text: string, width: number): number {
 }
 
 /** Breaks at spaces where it can, and ends with an ellipsis if the lines run out. */
-export function wrapText(text: string, mostLines = MOST_LINES): string[] {
+export function wrapText(text: string, mostLines = MOST_LINES, width = LINE_WIDTH): string[] {
   const lines: string[] = [];
   let rest = text.trim().replace(/\s+/g, ' ');
   while (rest) {
     // One long word may run over, since it reads badly when cut.
-    const longest = fitting(rest, LINE_WIDTH * 1.4);
+    const longest = fitting(rest, width * 1.4);
     if (lines.length === mostLines - 1) {
       lines.push(longest === rest.length ? rest : `${rest.slice(0, longest).trimEnd()}…`);
       break;
     }
-    let end = fitting(rest, LINE_WIDTH);
+    let end = fitting(rest, width);
     if (end < rest.length) end = rest.lastIndexOf(' ', end);
     if (end < 0) end = Math.min(`${rest} `.indexOf(' '), longest);
     lines.push(rest.slice(0, end));

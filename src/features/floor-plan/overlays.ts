@@ -46,7 +46,7 @@ export function cameraOf(plane: Plane, region: MapRegion, size: Size): Camera {
 }
 
 /**
- * Neither platform's map honours a z-index: each stacks overlays in the order that they were added
+ * Neither platform's map honours a polygon's z-index: each stacks overlays in the order that they were added
  * or restyled. So a key sums up its overlay and all below it, starting from the stamp `beneath`.
  * An overlay is then never updated, and a change mounts everything above it again, in order.
  */

@@ -1,21 +1,35 @@
 import { categoriesById, groupBy } from '@/features/venue-index/lookups';
-import type { Tone } from '@/theme/plan';
+import { marks, type Tone } from '@/theme/plan';
 import type { EdgeKind, ShapeKind, Space, VenueMap } from '@/types/venue';
 
 import { venuePlane, type Footprint, type PlanShape } from './floorShapes';
-import { formOf, type Candidate, type Form, type PlanSymbol } from './labels';
+import { formOf, formsAround, type Form } from './labelForms';
+import type { Candidate, PlanSymbol } from './labels';
 import { wrapText } from './lettering';
 import { innerPoint } from './shapes';
 
-const RANK = { landmark: 1, service: 2, building: 3, lift: 4, connector: 5, name: 6, code: 7 };
+const RANK = { landmark: 1, service: 2, building: 3, connector: 4, common: 5, name: 6, code: 7 };
+/** Lifts come before all else: for some visitors they are the only way on. */
+const LIFT_RANK = RANK.landmark;
+
+/** Services that people look for on the plan itself. */
+const ESSENTIAL: Tone[] = ['entrance', 'restrooms', 'reception'];
+/** More spaces of one name than this on a floor are its ordinary rooms, like a station's shops. */
+const MOST_NAMESAKES = 5;
 
 /** Resolutions, in metres to a point. Every map reaches `always`, which is about zoom 20. */
-const SHOWS_FROM = { lift: 1, connector: 0.6, serviceName: 0.45, repeatedName: 0.25, always: 0.15 };
+const SHOWS_FROM = {
+  lift: 1.3,
+  connector: 0.7,
+  serviceName: 0.45,
+  repeatedName: 0.25,
+  always: 0.15,
+};
 
 /** Stands in for the side of a room that has no shape. */
 const USUAL_SIDE_M = 7;
 /** A label may run this much past the side of its room. */
-const OVERHANG = 1.25;
+const OVERHANG = 1.4;
 
 export const isConnector = (kind: ShapeKind): kind is ShapeKind & EdgeKind =>
   kind === 'stairs' || kind === 'lift' || kind === 'escalator' || kind === 'ramp';
@@ -63,7 +77,8 @@ export function spaceLabels(
     const shape = shapesBySpace.get(space.id)?.[0];
     const { tone, symbol } = lookOf(map, space, shape);
     const sideM = shape ? Math.sqrt(shape.area) : USUAL_SIDE_M;
-    const candidate = (rank: number, forms: Form[]): Candidate => ({
+    const candidate = (rank: number, forms: Form[], essential = false): Candidate => ({
+      essential,
       key: `space:${space.id}`,
       spaceId: space.id,
       at: project(space.point),
@@ -80,32 +95,49 @@ export function spaceLabels(
     }
     const name = wrapText(space.name);
     if (tone === 'connector') {
-      const named = formOf('tile', name, SHOWS_FROM.always);
-      return candidate(RANK.lift, [named, formOf('tile', [], SHOWS_FROM.lift)]);
+      const named = formsAround('tile', name, SHOWS_FROM.always);
+      const lift = symbol === 'lift';
+      return candidate(lift ? LIFT_RANK : RANK.connector, [...named, formOf('tile')], lift);
+    }
+    // A star alone says nothing, so such a landmark gives up its icon before its name.
+    if (symbol === 'landmark') {
+      const starred = formsAround('badge', name, SHOWS_FROM.lift);
+      return candidate(RANK.landmark, [...starred, formOf('none', name)]);
     }
     const prominent = space.isLandmark || space.isEntrance;
+    const essential = prominent || ESSENTIAL.includes(tone);
+    const copies = namesakes.get(space.name)!.length;
+    if (copies > MOST_NAMESAKES && !essential) {
+      const fits = (width: number): number => Math.max(sideM / width, SHOWS_FROM.always);
+      return candidate(RANK.common, [
+        formOf('badge', name, fits(formOf('badge', name).width)),
+        formOf('badge', [], fits(marks.badge.width / OVERHANG)),
+      ]);
+    }
     // An icon says "Restrooms" as well as the word does for the twelfth time.
-    const repeated = namesakes.get(space.name)!.length > 1;
     const unique = prominent ? Infinity : SHOWS_FROM.serviceName;
-    return candidate(prominent ? RANK.landmark : RANK.service, [
+    const forms = [
       formOf('badge', wordingsOf(space)[0], SHOWS_FROM.always / 2),
-      formOf('badge', name, repeated ? SHOWS_FROM.repeatedName : unique),
+      ...formsAround('badge', name, copies > 1 ? SHOWS_FROM.repeatedName : unique),
       formOf('badge'),
-    ]);
+    ];
+    return candidate(prominent ? RANK.landmark : RANK.service, forms, essential);
   });
 }
 
-export function connectorLabels(shapes: PlanShape[]): Candidate[] {
+/** On a floor that is `bare` of other labels, they show from any distance. */
+export function connectorLabels(shapes: PlanShape[], bare: boolean): Candidate[] {
   return shapes.flatMap((shape, index) => {
     if (!isConnector(shape.kind)) return [];
     const sort = shape.kind === 'lift' ? 'lift' : 'connector';
     return {
       key: `${shape.kind}:${index}`,
       at: innerPoint(shape),
-      rank: RANK[sort],
+      rank: sort === 'lift' ? LIFT_RANK : RANK.connector,
+      essential: true,
       tone: 'connector',
       symbol: shape.kind,
-      forms: [formOf('tile', [], SHOWS_FROM[sort])],
+      forms: [formOf('tile', [], bare ? Infinity : SHOWS_FROM[sort])],
     };
   });
 }

@@ -5,8 +5,11 @@ import type { FloorPoint, RouteStep } from '@/types/route';
 import type { EdgeKind, VenueMap } from '@/types/venue';
 
 import { venuePlane } from './floorShapes';
-import { formOf, type Candidate } from './labels';
+import { signForms } from './labelForms';
+import type { Candidate } from './labels';
 import { wrapText } from './lettering';
+
+const SIGN_WIDTH = 140;
 
 /** One ride or climb, however many floors it passes, or one way into another building. */
 interface Passage {
@@ -52,7 +55,6 @@ export function routeSigns(
       const text = arrives
         ? t('map.signFrom', { place: nameOf(stops[0]!) })
         : t('map.signTo', { place: nameOf(last) });
-      const above = formOf('sign', wrapText(text, 1));
       return [
         {
           key: `sign:${index}`,
@@ -60,7 +62,7 @@ export function routeSigns(
           rank: arrives ? 0.5 : 0,
           tone: arrives ? 'connector' : 'accent',
           symbol: kind,
-          forms: [above, { ...above, anchorY: 0 }],
+          forms: signForms(wrapText(text, 1, SIGN_WIDTH)),
         },
       ];
     })

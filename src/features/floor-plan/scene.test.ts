@@ -111,3 +111,16 @@ test('the dot and its accuracy show on their own floor only', () => {
   expect(sceneOf({ dot }).candidates.map(({ key }) => key)).not.toContain('dot');
   expect(sceneOf({ dot }).accuracy).toEqual([]);
 });
+
+test('a loft, and a floor of scattered exits, lie over the outline of a fuller floor', () => {
+  const outlines = (...boxes) => ({ features: boxes.map((box) => rectangle('outline', ...box)) });
+  const underlay = (floorId, mapLayers) => {
+    const [first] = sceneOf({ floorId }, makeVenue({ mapLayers })).plan.layers;
+    return first.key === 'context' ? first.shapes.map(({ area }) => Math.round(area)) : [];
+  };
+  const hall = outlines([0, 0, 100, 100]);
+  const exits = outlines([0, 0, 4, 4], [90, 90, 4, 4]);
+  expect(underlay('f1', { f0: hall, f1: outlines([0, 0, 20, 20]) })).toEqual([10_000]);
+  expect(underlay('f0', { f0: exits, f2: hall })).toEqual([10_000]);
+  expect(underlay('f2', { f0: exits, f2: hall })).toEqual([]);
+});

@@ -6,7 +6,8 @@ import type { Space, VenueMap } from '@/types/venue';
 
 import { floorPlan, layerOf, type FloorPlan, type Layer } from './floorPlan';
 import { venuePlane } from './floorShapes';
-import { formOf, type Candidate, type Form } from './labels';
+import { formOf, formsAround, type Form } from './labelForms';
+import type { Candidate } from './labels';
 import { wrapText } from './lettering';
 import { lookOf } from './planLabels';
 import { routeStrokes, type ShownRoute, type Stroke } from './routeLines';
@@ -20,7 +21,7 @@ export interface SceneInput {
   route?: ShownRoute | null;
   /** The visitor's position. */
   dot?: (FloorPoint & { accuracyM: number }) | null;
-  /** A chosen start. */
+  /** A chosen start, or a point on the route. */
   pin?: FloorPoint | null;
 }
 
@@ -50,32 +51,50 @@ export function buildScene(map: VenueMap, input: SceneInput, t: TFunction): Scen
   const marked = plan.spaces.filter(({ id }) => markedIds.has(id) && id !== selectedSpaceId);
 
   const shapes = ({ id }: Space): Shape[] => plan.shapesBySpace.get(id) ?? [];
-  const spaceMark = (space: Space, mark: 'pin' | 'match', nameFrom?: number): Candidate => ({
+  const spaceMark = (space: Space, forms: Form[]): Candidate => ({
     key: `space:${space.id}`,
     spaceId: space.id,
     at: plane.project(space.point),
     rank: 0,
     tone: 'accent',
     symbol: lookOf(map, space, plan.shapesBySpace.get(space.id)?.[0]).symbol ?? 'place',
-    forms: [formOf(mark, wrapText(space.name), nameFrom), formOf(mark)],
+    forms,
   });
-  const pointMark = (mark: Form['mark'], place: FloorPoint | null | undefined): Candidate[] => {
+  const pointMark = (key: string, mark: Form['mark'], place?: FloorPoint | null): Candidate[] => {
     if (place?.floorId !== floorId) return [];
     const symbol = mark === 'pin' ? 'finish' : null;
     const at = plane.project(place.point);
-    return [{ key: mark, at, rank: 0, tone: 'accent', symbol, forms: [formOf(mark)] }];
+    return [{ key, at, rank: 0, tone: 'accent', symbol, forms: [formOf(mark)] }];
   };
 
-  // A route's flag stands at the door that it ends at, in place of the destination's pin.
-  const finish = pointMark('pin', steps[steps.length - 1]?.path.slice(-1)[0]);
-  const pins = finish.length > 0 ? finish : selected.map((space) => spaceMark(space, 'pin'));
+  const [flag] = pointMark('finish', 'pin', steps[steps.length - 1]?.path.slice(-1)[0]);
+  const pins = selected.map((space) => ({
+    ...spaceMark(space, [formOf('pin', wrapText(space.name)), formOf('pin')]),
+    // A route's flag stands at the door that it ends at, and carries the destination's name.
+    ...(flag && { at: flag.at, symbol: flag.symbol, forms: [formOf('pin', wrapText(space.name))] }),
+  }));
   const featured = [
-    ...pins,
+    ...(flag && pins.length === 0 ? [flag] : pins),
     ...routeSigns(map, steps, floorId, t),
-    ...pointMark('dot', dot),
-    ...pointMark('start', steps[0]?.path[0] ?? pin),
-    ...marked.map((space) => spaceMark(space, 'match', MATCH_NAME_FROM)),
+    ...pointMark('dot', 'dot', dot),
+    ...pointMark('start', 'start', steps[0]?.path[0]),
+    ...pointMark('pin', 'start', pin),
+    ...marked.map((space) => ({
+      ...spaceMark(space, [
+        ...formsAround('match', wrapText(space.name), MATCH_NAME_FROM),
+        formOf('match'),
+      ]),
+      // Every match gets its mark before any gets its name.
+      rank: 1,
+      essential: true,
+    })),
   ];
+  // Beside a category's spaces, the icons of other services would read as matches too.
+  const landmarks = new Set<string | undefined>(
+    plan.spaces.flatMap(({ id, isLandmark }) => (isLandmark ? id : [])),
+  );
+  const distracts = ({ symbol, spaceId }: Candidate): boolean =>
+    marked.length > 0 && symbol !== null && typeof symbol === 'object' && !landmarks.has(spaceId);
   const featuredKeys = new Set(featured.map(({ key }) => key));
   const accuracy =
     dot?.floorId === floorId ? [circleOf(plane.project(dot.point), dot.accuracyM)] : [];
@@ -89,6 +108,9 @@ export function buildScene(map: VenueMap, input: SceneInput, t: TFunction): Scen
     ],
     accuracy: layerOf('accuracy', accuracy),
     strokes: route ? routeStrokes(route, floorId, plane) : [],
-    candidates: [...featured, ...plan.candidates.filter(({ key }) => !featuredKeys.has(key))],
+    candidates: [
+      ...featured,
+      ...plan.candidates.filter((each) => !featuredKeys.has(each.key) && !distracts(each)),
+    ],
   };
 }

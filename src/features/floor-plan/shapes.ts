@@ -1,4 +1,5 @@
 import type { PlanePoint } from '@/features/geometry/plane';
+import { leftness } from '@/features/wayfinding/vectors';
 
 export interface Bounds {
   minX: number;
@@ -15,7 +16,7 @@ export interface Shape {
   area: number;
 }
 
-export function boundsOf(points: readonly PlanePoint[]): Bounds {
+export function boundsOf(points: readonly PlanePoint[], margin = 0): Bounds {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   for (const { x, y } of points) {
     if (x < bounds.minX) bounds.minX = x;
@@ -23,7 +24,8 @@ export function boundsOf(points: readonly PlanePoint[]): Bounds {
     if (y < bounds.minY) bounds.minY = y;
     if (y > bounds.maxY) bounds.maxY = y;
   }
-  return bounds;
+  const { minX, minY, maxX, maxY } = bounds;
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
 export const cornersOf = ({ minX, minY, maxX, maxY }: Bounds): PlanePoint[] => [
@@ -103,4 +105,22 @@ export function innerPoint(shape: Shape): PlanePoint {
     point.x = walls[index]! + span / 2;
   }
   return point;
+}
+
+/** Whether any part of `line` passes through `box`. */
+export function crosses(line: PlanePoint[], box: Bounds): boolean {
+  const { x, y } = middleOf(box);
+  const halfWidth = box.maxX - x;
+  const halfHeight = box.maxY - y;
+  return line.some((b, index) => {
+    const a = line[index - 1] ?? b;
+    const across = Math.abs(b.x - a.x);
+    const down = Math.abs(b.y - a.y);
+    // They are apart if there is a gap along either axis, or square to the segment.
+    return (
+      Math.abs((a.x + b.x) / 2 - x) < halfWidth + across / 2 &&
+      Math.abs((a.y + b.y) / 2 - y) < halfHeight + down / 2 &&
+      Math.abs(leftness(a, b, { x, y })) <= halfWidth * down + halfHeight * across
+    );
+  });
 }
