@@ -66,6 +66,27 @@ test('a drag with the mouse removes one row and opens nothing', async ({ page })
   await expect(shown(page, 'Served until two.')).toBeVisible();
 });
 
+test('a swipe in a full list leaves no other row open', async ({ page, location }) => {
+  const entries = Array.from({ length: 500 }, (_, n) => ({
+    newsId: `old${n}`,
+    locationId: location,
+    title: `Notice (${n})`,
+    savedAt: '2026-05-01T10:00:00.000Z',
+  }));
+  const stored = JSON.stringify({ version: 1, state: { entries } });
+  await page.evaluate((text) => localStorage.setItem('indoor.readingList', text), stored);
+  await page.goto('/saved');
+  await row(page, 'Notice (5)').hover();
+  await swipeLeft(page, 'Notice (1)', 240);
+  await expect(row(page, 'Notice (1)')).toHaveCount(0);
+  const edges = await row(page, 'Notice').evaluateAll((rows) =>
+    rows.map((each) => each.getBoundingClientRect().x),
+  );
+  expect(new Set(edges)).toEqual(new Set([24]));
+  await row(page, 'Notice (2)').click();
+  await expect(page).toHaveURL(/newsId=old2$/);
+});
+
 test("an event's place opens the Map at that space", async ({ page }) => {
   await row(page, 'Spring concert').click();
   await expect(shown(page, 'Fri 10 Apr 2026, 19:30')).toBeVisible();

@@ -187,6 +187,7 @@ test.describe('with a position', () => {
     await openTab(page, 'Saved');
     await erase(page);
     await expect(erased(page)).toBeVisible();
+    await expect(shown(page, /^Allowed/)).toBeVisible();
     await page.getByRole('button', { name: 'Change location' }).click();
     await page.getByRole('textbox').fill(location);
     await expect(page.getByRole('button', { name: location })).toBeVisible();

@@ -12,6 +12,7 @@ import type { Space } from '@/types/venue';
 export function ProfileHeading({ space }: { space: Space }): ReactElement {
   const { t } = useTranslation();
   const { category, floorLabel, building, landmark } = describeSpace(useVenueMap(), space, t);
+  const code = space.code && !space.name.includes(space.code) ? space.code : null;
   return (
     <View style={styles.heading}>
       {category ? <Tag label={category} /> : null}
@@ -19,7 +20,7 @@ export function ProfileHeading({ space }: { space: Space }): ReactElement {
         {space.name}
       </Txt>
       <View>
-        <Txt>{[space.code, floorLabel, building].filter(Boolean).join(' · ')}</Txt>
+        <Txt>{[code, floorLabel, building].filter(Boolean).join(' · ')}</Txt>
         {landmark ? <Txt colour="inkSoft">{landmark}</Txt> : null}
       </View>
     </View>
