@@ -5,7 +5,7 @@ import { operatorClient } from '../tests/support/operator';
 import { test } from './support/ownVenue';
 import { button, expectAccessible, openLink, openTab, shown } from './support/visitor';
 
-const row = (page, title) => page.getByRole('link').filter({ hasText: title });
+const row = (page, title) => page.getByRole('button').filter({ hasText: title });
 
 async function save(page, title) {
   await row(page, title).click();
@@ -88,7 +88,7 @@ test('a swipe in a full list leaves no other row open', async ({ page, location 
 });
 
 test("an event's place opens the Map at that space", async ({ page }) => {
-  await row(page, 'Spring concert').click();
+  await row(page, 'Spring concert').press('Enter');
   await expect(shown(page, 'Fri 10 Apr 2026, 19:30')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('Show Great Hall on the map').click();
@@ -129,7 +129,8 @@ test('only the server can make a saved item "No longer available"', async ({ pag
 });
 
 test('news that never came says so, and can be tried again', async ({ browser, location }) => {
-  const page = await browser.newPage();
+  const newVisitor = await browser.newContext();
+  const page = await newVisitor.newPage();
   await page.route('**/news_items*', (route) => route.abort());
   await openLink(page, { location });
   await openTab(page, 'News');
@@ -138,5 +139,5 @@ test('news that never came says so, and can be tried again', async ({ browser, l
   await page.unroute('**/news_items*');
   await button(page, 'Try again').click();
   await expect(row(page, 'Fire drill')).toBeVisible();
-  await page.close();
+  await newVisitor.close();
 });

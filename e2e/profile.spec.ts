@@ -57,7 +57,7 @@ test('a linked page can neither reach the app nor see its address', async ({ pag
   await page.context().route('https://example.org/**', (route) => route.fulfill({ body: 'Books' }));
   await openLibrary(page, location);
   const opening = page.waitForEvent('popup');
-  await page.getByRole('link', { name: 'Catalogue' }).click();
+  await page.getByRole('button', { name: 'Catalogue' }).press('Enter');
   const popup = await opening;
   await expect(popup).toHaveURL('https://example.org/catalogue');
   expect(await popup.evaluate(() => [window.opener, document.referrer])).toEqual([null, '']);

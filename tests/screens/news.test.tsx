@@ -99,7 +99,10 @@ test('two rows that slide away together each remove their own item', async () =>
   useReadingListStore.setState({ entries });
   await renderApp('/saved');
   await screen.findByText('Soup');
-  const rows = screen.UNSAFE_getAllByType(Swipeable).slice(0, 2).map(({ props }) => props);
+  const rows = screen
+    .UNSAFE_getAllByType(Swipeable)
+    .slice(0, 2)
+    .map(({ props }) => props);
   for (const row of rows) row.onSwipeableWillOpen();
   for (const row of rows) await act(async () => row.onSwipeableOpen());
   expect(titles()).toEqual(['Soup']);

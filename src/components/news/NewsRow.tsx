@@ -13,7 +13,7 @@ import { NewsTypeTag } from './NewsTypeTag';
 export function NewsRow({ item }: { item: NewsItem }): ReactElement {
   return (
     <Pressable
-      role="link"
+      role="button"
       onPress={() => router.navigate(paths.article(item.id))}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

@@ -72,7 +72,7 @@ export function SwipeToRemove({
       {...swipe}
     >
       <Pressable
-        role="link"
+        role="button"
         onPress={() => dragged.current || onPress()}
         style={({ pressed }) => [styles.text, pressed && styles.pressed]}
       >

@@ -28,7 +28,8 @@ export function DetailRow({ icon, label, spokenLabel, onPress }: DetailRowProps)
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Pressable
-      role="link"
+      // react-native-web ignores Enter on a "link" that has no href.
+      role="button"
       aria-label={spokenLabel ?? label}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
