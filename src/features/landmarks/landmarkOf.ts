@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { compassPoint } from '@/features/geometry/compass';
 import { planeAround } from '@/features/geometry/plane';
 import { groupBy, spacesByFloor } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
@@ -14,14 +15,12 @@ export interface Landmark {
   isName: boolean;
 }
 
-const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
-
 function offsetFrom(reference: Reference, space: Space, t: TFunction): string {
   const { x, y } = planeAround(reference.point).project(space.point);
   const metres = Math.round(Math.hypot(x, y));
   if (metres === 0) return t('finder.landmark.beside', { place: reference.name });
-  const eighth = (Math.round(Math.atan2(x, y) / (Math.PI / 4)) + 8) % 8;
-  const direction = t(`finder.landmark.compass.${COMPASS[eighth]!}`);
+  const bearing = (Math.atan2(x, y) * 180) / Math.PI;
+  const direction = t(`finder.landmark.compass.${compassPoint(bearing)}`);
   return t('finder.landmark.offset', { metres, direction, place: reference.name });
 }
 
