@@ -1,16 +1,18 @@
 import { venuePlane } from '@/features/floor-plan/floorShapes';
 import type { Plane } from '@/features/geometry/plane';
+import { spacesById } from '@/features/venue-index/lookups';
 import type { VenueMap } from '@/types/venue';
 
 import { buildingName } from '../buildingName';
 import { lengthOf } from '../legs';
 import { angleBetween, bearing } from '../vectors';
+import { nearestWall } from '../walls';
 import { followsClosely, turnOf } from './corners';
 import { courseOf, STUB_M, type Course } from './course';
 import type { Hint, Walk } from './instruction';
 import { endOf, markAt, type Mark } from './line';
 import { landmarkAhead, landmarkAt, landmarkPassed } from './pickLandmark';
-import type { Landmark } from './sights';
+import type { Landmark, Surroundings } from './sights';
 import { endFloorOf, startFloorOf, type Stage } from './stages';
 import { isStage, type Neighbour } from './thresholds';
 
@@ -100,9 +102,18 @@ function hintsAlong(course: Course, stage: Stage, before: Neighbour, { unproject
 }
 
 /** "Turn left at the stairs" on the way to other stairs would send the walker up the wrong ones. */
-function namesOf(map: VenueMap, end: Neighbour): string[] {
+function namesOf(map: VenueMap, { walls }: Surroundings, end: Neighbour, doorway: Mark): string[] {
   if (!isStage(end)) return end ? [end.name] : [];
-  return [end.kind, buildingName(map, startFloorOf(end)), buildingName(map, endFloorOf(end))];
+  // A lift or stairwell may also be a space with a name of its own.
+  const ownNames = walls.flatMap((shape) =>
+    shape.spaceId &&
+    shape.kind === end.kind &&
+    (nearestWall([shape], doorway)?.metres ?? Infinity) <= STUB_M
+      ? (spacesById(map).get(shape.spaceId)?.name ?? [])
+      : [],
+  );
+  const buildings = [startFloorOf(end), endFloorOf(end)].map((id) => buildingName(map, id));
+  return [end.kind, ...ownNames, ...buildings];
 }
 
 export function describeWalk(
@@ -113,9 +124,13 @@ export function describeWalk(
 ): Walk {
   const whole = courseOf(map, stage, before, after);
   if (!whole) return PLAIN_WALK;
-  const ownNames = [before, after].flatMap((end) => namesOf(map, end));
-  const sights = whole.around.sights.filter(({ name }) => !ownNames.includes(name));
-  const course = { ...whole, around: { ...whole.around, sights } };
+  const { around, line } = whole;
+  const unsaid = [
+    ...namesOf(map, around, before, line[0]!),
+    ...namesOf(map, around, after, endOf(line)),
+  ];
+  const sights = around.sights.filter(({ name }) => !unsaid.includes(name));
+  const course = { ...whole, around: { ...around, sights } };
 
   const { hints, compass } = settingOff(course, before, venuePlane(map));
   return {

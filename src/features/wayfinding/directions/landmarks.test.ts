@@ -104,3 +104,11 @@ test('a long stretch is confirmed by a landmark, and the next cue counts from th
     '- After 40 m, turn left',
   ]);
 });
+
+test('the lift that was just left is no landmark, whatever it is called', () => {
+  const map = sketch([[[0, 0, 'f1', 'A'], { kind: 'lift' }, [0, 0], [6, 0], [6, 9, 'f0', 'B']]], {
+    spaces: [landmark('Lift 8', 0, 0, { id: 'car' })],
+    shapes: { f0: [rectangle('lift', -1, -1, 2, 2, 'car')] },
+  });
+  expect(directions(map).at(-1)).toBe('- After 5 m, turn left');
+});
