@@ -52,5 +52,5 @@ export function HoursSection({ hours }: { hours: OpeningSpan[] }): ReactElement 
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.sm, paddingVertical: 2 },
   name: { flexGrow: 1 },
-  spans: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  spans: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
