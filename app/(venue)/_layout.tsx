@@ -5,15 +5,12 @@ import { STACK_LOOK } from '@/components/shell/stackLook';
 import { VenueLoader } from '@/components/venues/VenueLoader';
 import { paths } from '@/constants/paths';
 import { useLockedOut } from '@/hooks/useLockedOut';
-import { pendingLink } from '@/stores/entryStore';
+import { pendingLink, wantedLocationId } from '@/stores/entryStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { resetVenueView } from '@/stores/venueStore';
 
 /** A reloaded page still has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
-
-const wantedLocationId = (): string | null =>
-  pendingLink()?.locationId ?? usePreferencesStore.getState().lastLocationId;
 
 /** Guards one location for as long as it is mounted. */
 export default function VenueGuard(): ReactElement {

@@ -6,8 +6,19 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import { queries } from '@/lib/queries';
 import { restoreSessions } from '@/stores/accessStore';
 import { deviceStoresRead } from '@/stores/deviceStore';
+import { wantedLocationId } from '@/stores/entryStore';
+import { heldMap } from '@/stores/venueQueries';
+
+async function readDevice(): Promise<void> {
+  await deviceStoresRead();
+  await restoreSessions();
+  const locationId = wantedLocationId();
+  // The copy is read while the fonts load.
+  if (locationId) void queries.prefetchQuery(heldMap(locationId));
+}
 
 /** True once the fonts and the stored state are in memory. */
 export function useAppReady(): boolean {
@@ -20,9 +31,7 @@ export function useAppReady(): boolean {
   });
   const [storesRead, setStoresRead] = useState(false);
   useEffect(() => {
-    void deviceStoresRead()
-      .then(restoreSessions)
-      .then(() => setStoresRead(true));
+    void readDevice().then(() => setStoresRead(true));
   }, []);
   return storesRead && (fontsLoaded || fontError !== null);
 }

@@ -8,8 +8,7 @@ import type { LiveNews } from './newsService';
 const bundledFile = (): unknown =>
   process.env.EXPO_PUBLIC_SUPABASE_URL && process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY
     ? null
-    : // eslint-disable-next-line @typescript-eslint/no-require-imports
-      require('../../assets/sample/campus.json');
+    : require('../../assets/sample/campus.json');
 
 let sample: VenueFile | undefined;
 

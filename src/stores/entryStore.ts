@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { readLink, type LinkParams, type VenueLink } from '@/features/links/venueLink';
 
 import { createDeviceStore } from './deviceStore';
+import { usePreferencesStore } from './preferencesStore';
 
 /** Long enough to go and find an access code; a later launch is a new visit. */
 const LINK_LIFE_MS = 15 * 60_000;
@@ -29,4 +30,8 @@ export function setPendingLink(params: LinkParams | null): void {
 export function pendingLink(): VenueLink | null {
   const { link } = useEntryStore.getState();
   return link && Date.now() - link.followedAt < LINK_LIFE_MS ? readLink(link.params) : null;
+}
+
+export function wantedLocationId(): string | null {
+  return pendingLink()?.locationId ?? usePreferencesStore.getState().lastLocationId;
 }
