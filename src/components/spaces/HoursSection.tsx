@@ -24,12 +24,14 @@ export function HoursSection({ hours }: { hours: OpeningSpan[] }): ReactElement 
     <ProfileSection
       title={t('content.profile.hours')}
       badge={
-        <View testID="open-status">
-          <Tag
-            label={open ? t('content.profile.open') : closed}
-            colour={open ? 'success' : 'error'}
-          />
-        </View>
+        open !== null && (
+          <View testID="open-status">
+            <Tag
+              label={open ? t('content.profile.open') : closed}
+              colour={open ? 'success' : 'error'}
+            />
+          </View>
+        )
       }
     >
       {days.map(({ day, today, spans }) => {

@@ -75,3 +75,10 @@ test('agrees with walking the clock from each opening to its close', () => {
     { seed: 8, numRuns: 300 },
   );
 });
+
+test('a zone that the phone lacks gives the hours with no status and no today', () => {
+  const hours = [span(1, '08:00', '18:00')];
+  const { open, days } = openingWeek(hours, 'Europe/Newtown', new Date('2027-01-11T12:00Z'));
+  expect(open).toBeNull();
+  expect(days[0]).toEqual({ day: 1, today: false, spans: hours });
+});
