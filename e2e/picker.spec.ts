@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { publishCorridor, removeCorridors } from '../tests/support/corridorVenue';
-import { airplaneMode, holdBack, stored } from './support/connection';
+import { holdBack, stored } from './support/connection';
 import { changeLocation, floorPlan, hallRow, openPicker } from './support/entrance';
 import { button, expectAccessible, openLink, openTab, shown } from './support/visitor';
 
@@ -56,12 +56,16 @@ test('a first load with no connection says so, and can be tried again', async ({
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
 });
 
-test('a failing server is never replaced by the sample', async ({ page, context, baseURL }) => {
-  await airplaneMode(context, baseURL);
+test('a failing server is never replaced by the sample', async ({ page }) => {
+  await page.route('**/rest/v1/**', (route) => route.fulfill({ body: '<html>Wi-Fi login</html>' }));
   await openPicker(page);
-  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
-  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(shown(page, 'If this Wi-Fi has a login page')).toBeVisible();
   await expect(shown(page, 'Alderbrook')).toBeHidden();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'Alderbrook Campus').first()).toBeVisible();
 });
 
 test('after a change of location, the app reopens on the new one', async ({ page }) => {

@@ -39,20 +39,7 @@ export default function PickerScreen(): ReactElement {
   };
 
   return (
-    <Page
-      kind={useNavigation().canGoBack() ? 'stacked' : 'root'}
-      title={t('venues.picker.title')}
-      footer={
-        failure && (
-          <ActionButton
-            look={listings.length > 0 ? 'outline' : 'solid'}
-            label={t('common.retry')}
-            busy={loading}
-            onPress={retry}
-          />
-        )
-      }
-    >
+    <Page kind={useNavigation().canGoBack() ? 'stacked' : 'root'} title={t('venues.picker.title')}>
       <View style={styles.field}>
         <QueryField
           label={t('venues.picker.filter')}
@@ -71,6 +58,17 @@ export default function PickerScreen(): ReactElement {
           <VenueRow listing={item} kept={keptIds.has(item.id)} onPress={chooseVenue} />
         )}
         ListEmptyComponent={whyEmpty()}
+        ListFooterComponent={
+          failure && (
+            <ActionButton
+              look={listings.length > 0 ? 'outline' : 'solid'}
+              label={t('common.retry')}
+              busy={loading}
+              onPress={retry}
+              style={styles.retry}
+            />
+          )
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
@@ -80,5 +78,6 @@ export default function PickerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: gap.gutter, paddingTop: gap.xs, paddingBottom: gap.sm },
+  retry: { marginHorizontal: gap.gutter, marginVertical: gap.sm },
   spinner: { margin: gap.section },
 });

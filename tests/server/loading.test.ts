@@ -49,6 +49,15 @@ test('an id stays text in every query and storage key', async () => {
   expect((await (await app.restart()).shown(id)).map.location.id).toBe(id);
 });
 
+test('a location opens on a phone that lacks its time zone', async () => {
+  const app = await launch();
+  const formats = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+    throw new RangeError('Invalid time zone');
+  });
+  expect(await app.contact('sample-campus').finally(() => formats.mockRestore())).toBeNull();
+  expect((await app.shown('sample-campus')).map.location.timezone).toBe('Europe/London');
+});
+
 test('a malformed profile or news row costs only itself', async () => {
   const id = await publishCorridor();
   await edit('spaces', id, { profile: { hours: 'all day' } });

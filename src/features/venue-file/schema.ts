@@ -168,6 +168,8 @@ const soundProfile = z.object({
 
 /** The same schema, but a malformed news row or section of a profile costs only itself. */
 export const lenientVenueSchema = z.extend(venueSchema, {
+  // An old phone may not know a zone that the operator's machine did.
+  location: z.extend(location, { timezone: required(text) }),
   spaces: listOf(
     z.extend(space, { profile: z._default(z.catch(z.nullable(soundProfile), null), null) }),
   ),
