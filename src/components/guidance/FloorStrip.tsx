@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.xs,
     borderRadius: 10,
   },
-  names: { maxWidth: 128, paddingVertical: 2 },
+  names: { maxWidth: 160, paddingVertical: 2 },
   building: { marginTop: -3 },
   shown: { backgroundColor: palette.ink },
 });

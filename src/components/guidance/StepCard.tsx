@@ -13,8 +13,9 @@ import { BarrierBanner } from './BarrierBanner';
 import { CurrentStep } from './CurrentStep';
 import { MoreBelow } from './MoreBelow';
 import { StepProgress } from './StepProgress';
+import { CHROME_TEXT_SCALE } from './textScale';
 
-/** On a screen lower than this, allowing for the size of its text, words come before the map. */
+/** A screen this high, allowing for the size of its text, can spare the step more room. */
 const ROOMY_HEIGHT = 700;
 
 function StayAwake(): null {
@@ -55,7 +56,13 @@ export function StepCard({ course, ...cues }: StepCardProps): ReactElement {
   useStepAnnouncement(course);
 
   return (
-    <View style={[styles.card, roomy && styles.roomy, (warns || !roomy) && styles.tall]}>
+    <View
+      style={[
+        styles.card,
+        roomy && styles.roomy,
+        (warns || fontScale > CHROME_TEXT_SCALE) && styles.tall,
+      ]}
+    >
       {inFront && !arrived && <StayAwake />}
       <StepProgress course={course} />
       <MoreBelow key={index}>
@@ -67,9 +74,9 @@ export function StepCard({ course, ...cues }: StepCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 132, maxHeight: '46%' },
-  roomy: { minHeight: 176 },
-  tall: { maxHeight: '54%' },
+  card: { minHeight: 132, maxHeight: '41%' },
+  roomy: { minHeight: 176, maxHeight: '46%' },
+  tall: { maxHeight: '52%' },
   banner: { margin: gap.xs, marginBottom: 0 },
   pressed: { opacity: 0.7 },
 });

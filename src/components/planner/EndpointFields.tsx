@@ -36,11 +36,15 @@ function Field({ end, value }: { end: keyof typeof MARKS; value: Endpoint | null
     >
       <Glyph {...MARKS[end]} />
       <View style={styles.fill}>
-        <Txt variant={place ? 'strong' : 'body'} colour={place ? 'ink' : 'inkSoft'}>
+        <Txt
+          variant={place ? 'strong' : 'body'}
+          colour={place ? 'ink' : 'inkSoft'}
+          numberOfLines={2}
+        >
           {place?.name ?? empty}
         </Txt>
         {place && (
-          <Txt variant="caption" colour="inkSoft">
+          <Txt variant="caption" colour="inkSoft" numberOfLines={2}>
             {place.detail}
           </Txt>
         )}

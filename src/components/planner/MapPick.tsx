@@ -10,6 +10,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Txt } from '@/components/ui/Txt';
 import type { PlanTap } from '@/features/floor-plan/hitTest';
 import { labelEndpoint } from '@/features/journey/endpoints';
+import { neighbourhood } from '@/features/journey/routeViews';
 import { floorsById } from '@/features/venue-index/lookups';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDot } from '@/hooks/useDot';
@@ -59,7 +60,7 @@ export function MapPick({ forStart, near, onPick }: MapPickProps): ReactElement 
           selectedSpaceId={picked?.kind === 'space' ? picked.spaceId : null}
           pin={picked?.kind === 'spot' ? picked : null}
           dot={dot}
-          focus={centre && { key: JSON.stringify(centre), points: [centre] }}
+          focus={centre && { key: JSON.stringify(centre), points: neighbourhood(centre) }}
           onTap={takeTap}
           trailing={forStart && <LocateButton floorId={floorId} onLocated={takeDot} />}
           leading={(room) => <LevelPicker room={room} floorId={floorId} onChange={setFloorId} />}

@@ -18,7 +18,6 @@ const LOOKS = {
   solid: { fill: 'accentInk', pressed: 'accentDeep', edge: 'accentInk', ink: 'surface' },
   outline: { fill: 'surface', pressed: 'divider', edge: 'border', ink: 'ink' },
   quiet: { fill: 'surface', pressed: 'accentWash', edge: 'surface', ink: 'accentInk' },
-  danger: { fill: 'error', pressed: 'accentDeep', edge: 'error', ink: 'surface' },
 } satisfies Record<string, Record<string, Colour>>;
 
 interface ActionButtonProps {

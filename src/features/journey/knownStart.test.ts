@@ -1,6 +1,6 @@
 import { at } from '../../../tests/support/makeVenue';
 import { space, tower } from '../../../tests/support/tower';
-import { entrancesFor } from './likelyStarts';
+import { entrancesFor, sightsAround } from './likelyStarts';
 import { NO_JOURNEY } from './journeySchema';
 import { knownStart, plannedStart } from './knownStart';
 import { chooseStart, headFor, setOutFrom, turnUpAt } from './transitions';
@@ -69,4 +69,15 @@ test('entrances are offered landmarks first, then nearest the destination, never
   const offered = (to) => entrancesFor(venue, to).map(({ id }) => id);
   expect(offered(space('studio'))).toEqual(['main', 'side', 'gate']);
   expect(offered(gate)).toEqual(['main', 'side']);
+});
+
+test('a lost visitor is offered places on their floor that they can tell apart', () => {
+  const more = [
+    { id: 'shop1', name: 'Shop', point: at(49) },
+    { id: 'shop2', name: 'Shop', point: at(51) },
+    { id: 'shop3', name: 'Shop', code: 'G-3', point: at(45) },
+  ];
+  const venue = tower((parts) => ({ ...parts, spaces: [...parts.spaces, ...more] }));
+  const sights = sightsAround(venue, dotAt(50), gate);
+  expect(sights.map(({ id }) => id)).toEqual(['shop3', 'cafe', 'vault']);
 });

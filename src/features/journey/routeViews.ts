@@ -1,3 +1,4 @@
+import { planeAround } from '@/features/geometry/plane';
 import type { FloorPoint, RouteStep } from '@/types/route';
 import type { EdgeKind, Point } from '@/types/venue';
 
@@ -35,4 +36,12 @@ export function stepView(step: RouteStep | undefined, destination: FloorPoint): 
   if (!step) return { floorId: destination.floorId, points: [destination.point] };
   const onFloor = step.path.filter(({ floorId }) => floorId === step.floorId);
   return { floorId: step.floorId, points: onFloor.map(({ point }) => point) };
+}
+
+/** How far a visitor may stray before they know that they are lost. */
+const STRAYING_M = 35;
+
+export function neighbourhood(centre: Point): Point[] {
+  const { unproject } = planeAround(centre);
+  return [-STRAYING_M, STRAYING_M].map((offset) => unproject({ x: offset, y: offset }));
 }

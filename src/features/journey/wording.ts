@@ -43,16 +43,19 @@ export function spokenStep(route: Route, index: number, t: TFunction): string {
 
 export interface StopLabel {
   floor: string;
-  /** Null on a route that stays in one building. */
+  /** On a route through several buildings, given at the first floor in each. */
   building: string | null;
 }
 
 export function stopLabels(map: VenueMap, stops: FloorStop[]): StopLabel[] {
   const floors = stops.map(({ floorId }) => floorsById(map).get(floorId)!);
   const crossesOver = new Set(floors.map((floor) => floor.buildingId)).size > 1;
-  return floors.map(({ label, buildingId }) => ({
+  return floors.map(({ label, buildingId }, index) => ({
     floor: label,
-    building: crossesOver ? buildingsById(map).get(buildingId)!.name : null,
+    building:
+      crossesOver && buildingId !== floors[index - 1]?.buildingId
+        ? buildingsById(map).get(buildingId)!.name
+        : null,
   }));
 }
 
