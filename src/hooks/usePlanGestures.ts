@@ -30,7 +30,7 @@ export function usePlanGestures(
   { size, farthest, onTap, onBrowse }: GestureOptions,
 ): ComposedGesture {
   const calm = useReducedMotion();
-  const between = useSharedValue({ x: 0, y: 0 });
+  const span = useSharedValue(0);
   const pinched = useSharedValue(false);
 
   const zoomed = (screen: PlanePoint, factor: number): Camera => {
@@ -80,17 +80,23 @@ export function usePlanGestures(
       else glideTo(dragged(velocityX * seconds, velocityY * seconds), FLING_MS);
     });
 
+  // Read from the touches: the gesture's own scale ignores the first 45 points of a pinch, and on
+  // the web its focal point is measured from the page.
   const pinch = Gesture.Pinch()
-    // On the web, the gesture's own focal point is measured from the page and not from the view.
+    .onTouchesDown(() => span.set(0))
+    .onTouchesUp(() => span.set(0))
     .onTouchesMove(({ allTouches: [a, b] }) => {
-      if (a && b) between.set({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
-    })
-    .onStart(() => {
+      if (!a || !b) return;
+      const before = span.get();
+      span.set(Math.hypot(a.x - b.x, a.y - b.y));
+      if (before === 0) return;
+      if (!pinched.get()) scheduleOnRN(onBrowse);
       pinched.set(true);
-      scheduleOnRN(onBrowse);
+      jumpTo(zoomed({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }, span.get() / before));
     })
-    .onChange(({ scaleChange }) => jumpTo(zoomed(between.get(), scaleChange)))
-    .onEnd(() => rest());
+    .onFinalize(() => {
+      if (pinched.get()) rest();
+    });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

@@ -47,7 +47,7 @@ export const roomPaint = (tone: Tone): Paint => ({
 export const paints = {
   /** Hides the platform's own map, which only Android can turn off. */
   backdrop: { fill: GROUND, stroke: GROUND, width: 1 },
-  context: { fill: '#DFE2E6', stroke: '#D3D7DC', width: 1 },
+  context: { fill: '#DFE2E6', stroke: '#C3C9D0', width: 1 },
   /** Half of its stroke shows round `floor`, so that outlines which touch share one outer wall. */
   shell: { fill: palette.surface, stroke: '#858075', width: 3.5 },
   floor: { fill: palette.surface, stroke: palette.surface, width: 0.5 },

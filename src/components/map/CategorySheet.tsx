@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SpaceRow } from '@/components/search/SpaceRow';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -31,7 +31,8 @@ export function CategorySheet({ category, onHeight }: CategorySheetProps): React
   const map = useVenueMap();
   const { goHere } = useJourneyActions();
   const { spaces, resultFor } = useSpaceResults({ categoryId: category.id });
-  const [expanded, setExpanded] = useState(false);
+  // With large text, half a screen would not hold one row.
+  const [expanded, setExpanded] = useState(useWindowDimensions().fontScale > 1.5);
   const found = t(useKnownStart() ? 'map.foundNearest' : 'map.found', { total: spaces.length });
   const floor = useShownFloor();
   const onFloor = spaces.some(({ floorId }) => floorId === floor.id);
@@ -70,6 +71,7 @@ export function CategorySheet({ category, onHeight }: CategorySheetProps): React
             trailing={
               <ActionButton
                 compact
+                maxTextScale={1.2}
                 label={t('common.goHere')}
                 look={item === spaces[0] ? 'solid' : 'outline'}
                 spokenLabel={spoken(item)}

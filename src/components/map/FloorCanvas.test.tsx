@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { I18nextProvider } from 'react-i18next';
 import { PixelRatio, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { VenueMapContext } from '@/hooks/useVenueMap';
@@ -107,7 +108,10 @@ describe('the choice of renderer', () => {
     await pass(4000);
     expect(renderer()).toBe('svg-plan');
     expect(screen.getByText('Café')).toBeOnTheScreen();
-    fireGestureHandler(getByGestureTestId('plan-tap'), [{ x: 195, y: 337 }]);
+    fireGestureHandler(
+      getByGestureTestId('plan-tap'),
+      [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 195, y: 350 })),
+    );
     await pass(50);
     expect(onTap.mock.calls).toMatchObject([[{ spaceId: 'cafe' }]]);
   });
@@ -189,6 +193,16 @@ describe("overlays on the platform's map", () => {
     const added = all('polygon').filter((polygon) => !rooms.includes(polygon));
     expect(added.map(({ props }) => props.fillColor)).toEqual([paints.selected.fill]);
     expect(all('polyline').map((line) => lines.includes(line))).toEqual(lines.map(() => false));
+  });
+
+  test("Apple's zoom limits are both lifted, and its logo and notice stay above a sheet", () => {
+    showReady({ insets: { top: 0, bottom: 200 } });
+    expect(screen.getByTestId('overlay-plan').props).toMatchObject({
+      maxZoomLevel: 22,
+      cameraZoomRange: { minCenterCoordinateDistance: 20 },
+      appleLogoInsets: { bottom: 204 },
+      legalLabelInsets: { bottom: 204 },
+    });
   });
 
   test('the walked part has dashes of one length on both platforms', () => {

@@ -1,17 +1,16 @@
-import { memo, useImperativeHandle, useRef, type ComponentProps, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { hitTest } from '@/features/floor-plan/hitTest';
-import type { PlacedLabel } from '@/features/floor-plan/labels';
 import { useLiveCamera } from '@/hooks/useLiveCamera';
 import { usePlanGestures } from '@/hooks/usePlanGestures';
 import { useSceneDetail } from '@/hooks/useSceneDetail';
 
-import { PlanLabel } from './PlanLabel';
 import type { RendererProps } from './rendererProps';
+import { SteadyLabels } from './SteadyLabels';
 import { SvgShapes } from './SvgShapes';
 
 /** Points drawn beyond each edge. Browsers paint only tiles near the view; phones, one bitmap. */
@@ -19,16 +18,6 @@ const OVERDRAW = Platform.OS === 'web' ? 700 : 160;
 /** How far a moving view may magnify the drawing before it is drawn again. */
 const MOST_STRETCH = 2.2;
 const MOST_LABELS = 120;
-
-/** Keys by icon and not by space, so that a new floor moves the views of the last and mounts few. */
-function slotsOf(labels: PlacedLabel[]): string[] {
-  const used = new Map<string, number>();
-  return labels.map(({ candidate: { symbol }, form }) => {
-    const look = `${form.mark} ${typeof symbol === 'string' ? symbol : symbol?.id}`;
-    used.set(look, (used.get(look) ?? 0) + 1);
-    return `${used.get(look)} ${look}`;
-  });
-}
 
 /**
  * Draws the scene once for `camera`, and moves that drawing by transform during a gesture.
@@ -38,7 +27,6 @@ function slotsOf(labels: PlacedLabel[]): string[] {
 export function SvgPlan(props: RendererProps): ReactElement {
   const { ref, scene, camera, viewport, farthest, onRest, onPass, onTap, onBrowse } = props;
   const { labels, arrows } = useSceneDetail(scene, camera, viewport, MOST_LABELS);
-  const slots = slotsOf(labels);
   const surface = useRef<View>(null);
   const live = useLiveCamera(camera, onRest);
   const gesture = usePlanGestures(surface, live, {
@@ -71,7 +59,6 @@ export function SvgPlan(props: RendererProps): ReactElement {
   const toScreen = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / resolution.get() }, { translateX: -x.get() }, { translateY: y.get() }],
   }));
-  const steady = useAnimatedStyle(() => ({ transform: [{ scale: resolution.get() }] }));
   const toGround = [
     { translateX: camera.x },
     { translateY: -camera.y },
@@ -90,43 +77,19 @@ export function SvgPlan(props: RendererProps): ReactElement {
               width={width}
               height={height}
             />
-            {labels.map(({ candidate: { at, tone, symbol }, form }, index) => (
-              <View
-                key={slots[index]}
-                style={[
-                  styles.place,
-                  form.mark === 'dot' && styles.uppermost,
-                  {
-                    left: Math.round(width / 2 + (at.x - camera.x) / camera.resolution),
-                    top: Math.round(height / 2 - (at.y - camera.y) / camera.resolution),
-                    transform: [{ scale: 1 / camera.resolution }],
-                  },
-                ]}
-              >
-                <SteadyLabel form={form} tone={tone} symbol={symbol} steady={steady} />
-              </View>
-            ))}
+            <SteadyLabels
+              labels={labels}
+              camera={camera}
+              width={width}
+              height={height}
+              liveResolution={resolution}
+            />
           </View>
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
-
-interface SteadyLabelProps extends ComponentProps<typeof PlanLabel> {
-  steady: ComponentProps<typeof Animated.View>['style'];
-}
-
-/** Undoes the live zoom, about its place, to stay one size on the screen. */
-const SteadyLabel = memo(function SteadyLabel({ steady, ...label }: SteadyLabelProps) {
-  const { anchorX, anchorY } = label.form;
-  const box = { left: -anchorX, top: -anchorY, transformOrigin: `${anchorX}px ${anchorY}px` };
-  return (
-    <Animated.View style={[styles.label, box, steady]}>
-      <PlanLabel {...label} />
-    </Animated.View>
-  );
-});
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
@@ -136,7 +99,4 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { willChange: 'transform' } }),
   },
   overdrawn: { top: -OVERDRAW, right: -OVERDRAW, bottom: -OVERDRAW, left: -OVERDRAW },
-  place: { position: 'absolute', width: 1, height: 1, transformOrigin: 'left top' },
-  uppermost: { zIndex: 1 },
-  label: { position: 'absolute' },
 });

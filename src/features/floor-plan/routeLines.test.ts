@@ -46,6 +46,15 @@ test.each([
   expect(marked.map(({ forms: [form] }) => form.lines[0] ?? form.mark)).toEqual(expected);
 });
 
+test("the flag carries the destination's name, and a pin shows beside the start", () => {
+  const route = { steps, currentIndex: 0 };
+  const [flag] = buildScene(map, { floorId: 'x', route, selectedSpaceId: 's1' }, t).candidates;
+  expect([flag.symbol, flag.forms[0].lines]).toEqual(['finish', ['Space 1']]);
+  const pin = { floorId: 'f0', point: at(9, 0) };
+  const { candidates } = buildScene(map, { floorId: 'f0', route, pin }, t);
+  expect(candidates.map(({ key }) => key)).toEqual(expect.arrayContaining(['start', 'pin']));
+});
+
 test('walked, current and coming parts are separate strokes', () => {
   expect(parts(sceneOf('f2'))).toEqual(['casing', 'current']);
   expect(parts(sceneOf('f0', 0))).toEqual(['casing', 'current']);

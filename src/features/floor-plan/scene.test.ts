@@ -64,7 +64,12 @@ test.each([
 
 test('a tap on the name of another building leads to its ground floor', () => {
   const scene = sceneOf();
-  const labels = placeLabels(scene.candidates, { minX: 0, maxX: 50, minY: 190, maxY: 230 }, 0.5, 9);
+  const labels = placeLabels(
+    scene.candidates,
+    { minX: -50, maxX: 50, minY: 190, maxY: 230 },
+    0.5,
+    9,
+  );
   expect(hitTest(scene, labels, { x: 10, y: 210 }, 0.5).floorId).toBe('annex0');
 });
 

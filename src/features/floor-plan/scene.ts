@@ -71,7 +71,7 @@ export function buildScene(map: VenueMap, input: SceneInput, t: TFunction): Scen
   const pins = selected.map((space) => ({
     ...spaceMark(space, [formOf('pin', wrapText(space.name)), formOf('pin')]),
     // A route's flag stands at the door that it ends at, and carries the destination's name.
-    ...(flag && { at: flag.at, symbol: flag.symbol, forms: [formOf('pin', wrapText(space.name))] }),
+    ...(flag && { at: flag.at, symbol: flag.symbol }),
   }));
   const featured = [
     ...(flag && pins.length === 0 ? [flag] : pins),
