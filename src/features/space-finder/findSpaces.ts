@@ -8,6 +8,7 @@ import { merge, type Hits } from './hits';
 import { lexiconOf } from './lexicon';
 import { matchCategory, matchPlace, matchReading } from './matchReading';
 import { naturalOrder } from './naturalOrder';
+import { closestFirst, splitAtNear } from './nearPlace';
 import { readQuery, type Query } from './query';
 import { ranked } from './ranked';
 import { readingsOf } from './readings';
@@ -32,15 +33,25 @@ function match(query: Query, request: SearchRequest, words = query.words): Hits 
 
 /** The spaces for a query, a category or both, best first. With neither there are none. */
 export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction): Space[] {
+  const inOrder = (hits: Hits | null): Space[] =>
+    hits ? ranked(map.spaces, hits, tieOrder(map, request)) : [];
   const query = request.query ? readQuery(map, request.query, t) : null;
-  let hits: Hits | null = null;
-  if (query?.words.length) {
-    hits = match(query, request);
-    if (!hits) for (const words of simplerQueries(query)) hits ??= match(query, request, words);
-  } else if (typeof request.categoryId === 'string') {
-    hits = matchCategory(map, request.categoryId);
+  if (!query?.words.length) {
+    return typeof request.categoryId === 'string'
+      ? inOrder(matchCategory(map, request.categoryId))
+      : [];
   }
-  return hits ? ranked(map.spaces, hits, tieOrder(map, request)) : [];
+
+  let hits = match(query, request);
+  if (hits) return inOrder(hits);
+  const halves = splitAtNear(query);
+  if (halves) {
+    const spaces = inOrder(match(query, request, halves[0]));
+    const [place] = inOrder(match(query, {}, halves[1]));
+    return place ? closestFirst(spaces, place) : spaces;
+  }
+  for (const words of simplerQueries(query)) hits ??= match(query, request, words);
+  return inOrder(hits);
 }
 
 /** Builds all that `findSpaces` would otherwise build on the first keystroke. */

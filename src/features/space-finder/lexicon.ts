@@ -17,6 +17,7 @@ export interface Lexicon {
   optional: Map<string, number>;
   fillerLetters: Set<string>;
   vague: Set<string>;
+  near: Set<string>;
   floorWords: Set<string>;
   basement: string;
   /** "second" gives "2". */
@@ -64,13 +65,19 @@ function readLexicon(t: TFunction): Lexicon {
     optional,
     fillerLetters: new Set(lists.fillerLetters.split(' ')),
     vague: new Set(wordsOf(lists.vague)),
+    near: new Set(wordsOf(lists.near)),
     floorWords: new Set(wordsOf(lists.floor)),
     basement: lists.basement,
     floorNumbers: new Map(wordsOf(lists.floorNames).map((name, level) => [name, String(level)])),
     ordinalEndings: new Set(wordsOf(lists.ordinalEndings)),
-    connecting: [lists.floor, lists.floorNames, lists.basement, lists.filler, lists.vague].flatMap(
-      wordsOf,
-    ),
+    connecting: [
+      lists.floor,
+      lists.floorNames,
+      lists.basement,
+      lists.filler,
+      lists.vague,
+      lists.near,
+    ].flatMap(wordsOf),
   };
 }
 

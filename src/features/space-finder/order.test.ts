@@ -55,6 +55,24 @@ describe('the order of results', () => {
     expect(idsFound(map, 'lockers', { shownFloorId: 'a0' })).toEqual(['a0', 'b0', 'b1']);
   });
 
+  test.each([
+    ['toilet near library', ['close', 'far', 'below']],
+    ['wc next to the libr', ['close', 'far', 'below']],
+    ['loo by', ['below', 'far', 'close']],
+    ['restroom near me', ['below', 'far', 'close']],
+    ['restroom near nowhere', ['below', 'far', 'close']],
+  ])('%s is ordered around the place that it names, if any', (query, ids) => {
+    const restroom = (id, floorId, x) => ({ id, floorId, name: 'WC', point: at(x) });
+    const map = venueOf([
+      restroom('below', 'f0', 50),
+      restroom('far', 'f1', 0),
+      restroom('close', 'f1', 40),
+      { name: 'Library', floorId: 'f1', point: at(50) },
+      { name: 'Media Studio', floorId: 'f1', point: at(45) },
+    ]);
+    expect(idsFound(map, query)).toEqual(ids);
+  });
+
   describe('from a start', () => {
     const restrooms = [
       { id: 'cut off', name: 'Restrooms', metres: 1 },

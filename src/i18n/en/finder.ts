@@ -123,6 +123,7 @@ export const finder = {
     /** Visitors add these to a name or a door number. They are given up if nothing is found. */
     vague:
       'office classroom class hall lecture lab department dept centre center desk service area space suite point station check public',
+    near: 'near by beside next close',
     floor: 'level floor storey lvl fl l f',
     /** From the ground floor up. */
     floorNames: 'ground first second third fourth fifth sixth seventh eighth ninth tenth',
