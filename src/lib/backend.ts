@@ -54,7 +54,8 @@ export function callFunction(
         signal: deadline,
       });
       if (!response) throw new Failure('unreachable');
-      if (error) throw new Failure('server', { status: response.status, body: await response.json() });
+      if (error)
+        throw new Failure('server', { status: response.status, body: await response.json() });
       // A captive portal answers 200 with a page of its own, which the SDK passes on as text.
       if (typeof data === 'string' && response.status !== 204) throw new Failure('server');
       return data;
