@@ -6,6 +6,7 @@ import { floorPlan } from './support/entrance';
 import { announced, button, expectAccessible, openLink, openTab, shown } from './support/visitor';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   location: async ({}, provide) => {
     const id = uniqueId('search');
     await publishVenue(searchVenue(id));

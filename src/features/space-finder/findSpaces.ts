@@ -31,6 +31,12 @@ function match(query: Query, request: SearchRequest, words = query.words): Hits 
   );
 }
 
+const matchSimpler = (query: Query, request: SearchRequest): Hits | null =>
+  simplerQueries(query).reduce<Hits | null>(
+    (hits, words) => hits ?? match(query, request, words),
+    null,
+  );
+
 /** The spaces for a query, a category or both, best first. With neither there are none. */
 export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction): Space[] {
   const inOrder = (hits: Hits | null): Space[] =>
@@ -42,16 +48,13 @@ export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction):
       : [];
   }
 
-  let hits = match(query, request);
-  if (hits) return inOrder(hits);
-  const halves = splitAtNear(query);
-  if (halves) {
-    const spaces = inOrder(match(query, request, halves[0]));
-    const [place] = inOrder(match(query, {}, halves[1]));
-    return place ? closestFirst(spaces, place) : spaces;
-  }
-  for (const words of simplerQueries(query)) hits ??= match(query, request, words);
-  return inOrder(hits);
+  const hits = match(query, request);
+  const halves = hits ? null : splitAtNear(query);
+  if (!halves) return inOrder(hits ?? matchSimpler(query, request));
+  const [what, where] = halves;
+  const spaces = inOrder(match(what, request) ?? matchSimpler(what, request));
+  const [place] = inOrder(match(where, {}) ?? matchSimpler(where, {}));
+  return place ? closestFirst(spaces, place) : spaces;
 }
 
 /** Builds all that `findSpaces` would otherwise build on the first keystroke. */

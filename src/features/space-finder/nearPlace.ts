@@ -2,15 +2,16 @@ import { metresBetween } from '@/features/geometry/plane';
 import type { Space } from '@/types/venue';
 
 import type { Query } from './query';
-import type { TypedWord } from './typedWord';
 
 /** The two halves of "toilet near library". */
-export function splitAtNear({
-  words,
-  lexicon,
-}: Query): [what: TypedWord[], where: TypedWord[]] | null {
+export function splitAtNear(query: Query): [what: Query, where: Query] | null {
+  const { words, lexicon } = query;
   const at = words.findIndex(({ word }, index) => index > 0 && lexicon.near.has(word.text));
-  return at < 0 || at === words.length - 1 ? null : [words.slice(0, at), words.slice(at + 1)];
+  if (at < 0 || at === words.length - 1) return null;
+  return [
+    { ...query, words: words.slice(0, at), beingTyped: undefined },
+    { ...query, words: words.slice(at + 1) },
+  ];
 }
 
 /** Those on the place's floor first, the closest at the top. The rest keep their order. */

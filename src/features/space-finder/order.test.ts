@@ -57,7 +57,7 @@ describe('the order of results', () => {
 
   test.each([
     ['toilet near library', ['close', 'far', 'below']],
-    ['wc next to the libr', ['close', 'far', 'below']],
+    ['public wc next to the libr', ['close', 'far', 'below']],
     ['loo by', ['below', 'far', 'close']],
     ['restroom near me', ['below', 'far', 'close']],
     ['restroom near nowhere', ['below', 'far', 'close']],
