@@ -1,10 +1,11 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { hitTest } from '@/features/floor-plan/hitTest';
+import type { PlacedLabel } from '@/features/floor-plan/labels';
 import { useLiveCamera } from '@/hooks/useLiveCamera';
 import { usePlanGestures } from '@/hooks/usePlanGestures';
 import { useSceneDetail } from '@/hooks/useSceneDetail';
@@ -18,6 +19,7 @@ const OVERDRAW = Platform.OS === 'web' ? 700 : 160;
 /** How far a moving view may magnify the drawing before it is drawn again. */
 const MOST_STRETCH = 2.2;
 const MOST_LABELS = 120;
+const NO_LABELS: PlacedLabel[] = [];
 
 /**
  * Draws the scene once for `camera`, and moves that drawing by transform during a gesture.
@@ -27,6 +29,9 @@ const MOST_LABELS = 120;
 export function SvgPlan(props: RendererProps): ReactElement {
   const { ref, scene, camera, viewport, farthest, onRest, onPass, onTap, onBrowse } = props;
   const { labels, arrows } = useSceneDetail(scene, camera, viewport, MOST_LABELS);
+  // Labels cost more than the plan, so a floor is painted first and lettered straight after.
+  const lettered = useDeferredValue(labels, NO_LABELS);
+  const letteredPlan = useDeferredValue(scene.plan);
   const surface = useRef<View>(null);
   const live = useLiveCamera(camera, onRest);
   const gesture = usePlanGestures(surface, live, {
@@ -77,13 +82,15 @@ export function SvgPlan(props: RendererProps): ReactElement {
               width={width}
               height={height}
             />
-            <SteadyLabels
-              labels={labels}
-              camera={camera}
-              width={width}
-              height={height}
-              liveResolution={resolution}
-            />
+            <View style={[StyleSheet.absoluteFill, letteredPlan !== scene.plan && styles.stale]}>
+              <SteadyLabels
+                labels={lettered}
+                camera={camera}
+                width={width}
+                height={height}
+                liveResolution={resolution}
+              />
+            </View>
           </View>
         </Animated.View>
       </View>
@@ -98,5 +105,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     ...Platform.select({ web: { willChange: 'transform' } }),
   },
+  stale: { opacity: 0 },
   overdrawn: { top: -OVERDRAW, right: -OVERDRAW, bottom: -OVERDRAW, left: -OVERDRAW },
 });
