@@ -52,5 +52,6 @@ export function MoreBelow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', right: gap.xxs, bottom: gap.xxs },
+  // In the column of icons, where it hides no words.
+  hint: { position: 'absolute', left: gap.sm, bottom: gap.xxs },
 });
