@@ -46,7 +46,8 @@ export default function MapScreen(): ReactElement {
         {!cramped && (
           <View style={styles.places}>
             <BuildingPicker floorId={floor.id} onChange={showFloor} />
-            <JourneyStrip />
+            {/* A category needs the height for its counts on the switcher. */}
+            {!category && <JourneyStrip />}
           </View>
         )}
       </View>

@@ -121,3 +121,9 @@ describe('a name steps aside', () => {
     expect(texts(labels)).toEqual(['<tile>', 'Atrium Café']);
   });
 });
+
+test('a match right beside the visitor keeps its mark', () => {
+  const map = makeVenue({ spaces: [{ categoryId: 'restrooms', point: at(0, 0) }] });
+  const dot = { floorId: 'f0', point: at(3, 0), accuracyM: 5 };
+  expect(texts(labelsAt(map, 0.5, { dot, markedSpaceIds: ['s0'] }))).toEqual(['<dot>', '<match>']);
+});

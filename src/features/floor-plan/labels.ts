@@ -69,6 +69,8 @@ export function placeLabels(
   const isFree = ({ candidate, form, box }: PlacedLabel): boolean =>
     isPoint(form) ||
     !placed.some((other) => {
+      // The nearest match is the one most likely to touch the visitor's own mark.
+      if (form.mark === 'match' && isPoint(other.form)) return false;
       const alike = form.mark === other.form.mark && form.lines.length === 0;
       const spacing = (alike && SPACING[form.mark]) || LEAST_SPACING;
       return other.candidate !== candidate && overlap(box, other.box, spacing * resolution);
@@ -87,7 +89,7 @@ export function placeLabels(
       .map((form) => ({ candidate, form, box: boxOf(candidate.at, form, resolution) }));
     const label =
       options.find(isClear) ??
-      (candidate.rank < 1
+      (candidate.rank < 1 || candidate.tone === 'accent'
         ? (options.find(isSeen) ?? options.find(isFree))
         : options.find((option) => option.form.lines.length === 0 && isSeen(option)));
     if (label) placed[earlier < 0 ? placed.length : earlier] = label;
