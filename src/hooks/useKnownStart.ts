@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import { knownStart } from '@/features/journey/knownStart';
 import { journeyIn } from '@/stores/journeyStore';
 import type { Endpoint } from '@/types/route';
@@ -10,7 +12,8 @@ import { useVenueMap } from './useVenueMap';
 export function useKnownStart(): Endpoint | null {
   const map = useVenueMap();
   const dot = useDotStart();
-  return useLapsing((moment) =>
-    knownStart(map, journeyIn(moment, map.location.id).whereabouts, dot, moment.now),
+  return useLapsing(
+    (moment) => knownStart(map, journeyIn(moment, map.location.id).whereabouts, dot, moment.now),
+    useIsFocused(),
   );
 }

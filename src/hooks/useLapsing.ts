@@ -17,10 +17,15 @@ function subscribe(onChange: () => void): () => void {
   };
 }
 
-/** A fact about the visitor that time can change. Renders again only when it does change. */
-export function useLapsing<T>(read: (moment: Moment) => T): T {
+const ignore = (): (() => void) => () => undefined;
+
+/**
+ * A fact about the visitor that time can change. Renders again only when it does change, and not
+ * at all unless `watched`, so that a screen behind another costs nothing.
+ */
+export function useLapsing<T>(read: (moment: Moment) => T, watched = true): T {
   const readStable = useShallow(read);
-  return useSyncExternalStore(subscribe, () =>
+  return useSyncExternalStore(watched ? subscribe : ignore, () =>
     readStable({ ...usePositionStore.getState(), ...useJourneyStore.getState(), now: Date.now() }),
   );
 }

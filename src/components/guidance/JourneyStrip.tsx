@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
@@ -37,6 +37,7 @@ export function JourneyStrip(): ReactElement | null {
   const start = useKnownStart();
   const heading = useLapsing(
     (moment) => unfinishedTrip(journeyIn(moment, map.location.id).trip, moment.now)?.to ?? null,
+    useIsFocused(),
   );
 
   const destination = labelEndpoint(map, heading, t, 'destination');
