@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 
+import { checkBundleSize } from './bundleSize';
 import { ensureChromium } from './chromium';
 import { exportApp } from './exportApp';
 import { writeFunctionSecrets } from './functionSecrets';
@@ -23,8 +24,9 @@ const STAGES: Record<string, () => unknown> = {
   'Database tests': () => console.log(supabaseCli('test', 'db')),
   'Jest: pure code, server, iOS and Android': () => run('npx jest'),
   'Bundles for iOS, Android and the web, on the sample': () =>
-    exportApp('sample', ['ios', 'android', 'web'], null),
-  'Web build for the local Supabase': () => exportApp('web', ['web'], localSupabase()),
+    checkBundleSize(exportApp('sample', ['ios', 'android', 'web'], null)),
+  'Web build for the local Supabase': () =>
+    checkBundleSize(exportApp('web', ['web'], localSupabase())),
   'Browser tests': () => run('npx playwright test'),
 };
 
