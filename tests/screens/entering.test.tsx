@@ -1,9 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { readNewsCopy, removeCopy } from '@/services/snapshotService';
 import { endAccess, useAccessStore, useSessionStore } from '@/stores/accessStore';
+import { pendingLink } from '@/stores/entryStore';
 import { refreshVenue } from '@/stores/venueQueries';
 
 import { makeVenue } from '../support/makeVenue';
@@ -132,3 +134,17 @@ test('a link to a restricted location, followed inside an open one, leads to sig
   expect(await plan()).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: /Vault/ })).toBeNull();
 });
+
+test.each(['indoormapping://', 'indoormapping:///'])(
+  'ids come unchanged through a link to %s',
+  async (scheme) => {
+    const listen = jest.spyOn(Linking, 'addEventListener');
+    await renderApp('/', NEW_VISITOR);
+    await screen.findByText('Mint');
+    const spaceId = 'R&D L+1 #2 a%20b';
+    const url = `${scheme}go?location=mint&here=${encodeURIComponent(spaceId)}`;
+    await act(() => listen.mock.lastCall[1]({ url }));
+    await screen.findByLabelText('Access code');
+    expect(pendingLink()).toEqual({ locationId: 'mint', kind: 'here', spaceId });
+  },
+);
