@@ -44,7 +44,7 @@ function hold<T>({ queryKey }: UseQueryOptions<T>, content: T): void {
 function checkStatus(locationId: string): Promise<VenueStatus> {
   const token = tokenFor(locationId);
   return queries.fetchQuery({
-    // With the token in the key, a late refusal of an earlier session cannot end a new one.
+    // With the token in the key, a new session never joins a call made without it.
     queryKey: [...queryKeys.venue(locationId, 'live', 'status'), token],
     queryFn: async ({ signal }) => valueOf(await fetchStatus(locationId, { token, signal })),
   });
@@ -123,9 +123,10 @@ async function openSampleNews(locationId: string): Promise<LiveNews['ids']> {
   return ids;
 }
 
-function actOnRefusal(locationId: string, error: unknown): void {
+function actOnRefusal(locationId: string, error: unknown, sentToken: string | undefined): void {
   const kind = failureKind(error);
-  if (kind === 'denied') loseAccess(locationId);
+  const signedInSince = ![sentToken, undefined].includes(tokenFor(locationId));
+  if (kind === 'denied' && !signedInSince) loseAccess(locationId);
   if (kind !== 'gone') return;
   // A dead link must not take over the next launch.
   if (pendingLink()?.locationId === locationId) setPendingLink(null);
@@ -145,7 +146,8 @@ function actOnRefusal(locationId: string, error: unknown): void {
 export async function checkCopiesAgainst(listings: VenueListing[]): Promise<void> {
   for (const { id, restricted } of await copies.listCopies()) {
     if (listings.some((row) => row.id === id && row.restricted === restricted)) continue;
-    await checkStatus(id).catch((error: unknown) => actOnRefusal(id, error));
+    const token = tokenFor(id);
+    await checkStatus(id).catch((error: unknown) => actOnRefusal(id, error, token));
   }
 }
 
@@ -155,11 +157,13 @@ function live<T>(
 ): (locationId: string) => UseQueryOptions<T | null> {
   return (locationId) => ({
     queryKey: queryKeys.venue(locationId, 'live', name),
-    queryFn: ({ signal }) =>
-      renew(locationId, signal).catch((error: unknown) => {
-        if (!signal.aborted) actOnRefusal(locationId, error);
+    queryFn: ({ signal }) => {
+      const token = tokenFor(locationId);
+      return renew(locationId, signal).catch((error: unknown) => {
+        if (!signal.aborted) actOnRefusal(locationId, error, token);
         throw error;
-      }),
+      });
+    },
     // A query with no data forgets its error while it tries again, and the badge would blink.
     initialData: null,
   });

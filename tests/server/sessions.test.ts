@@ -47,6 +47,19 @@ test('failures add up across restarts and a new installId, and the lock is remem
   expect(await app.signIn(id, code)).toBe('locked');
 });
 
+test("a refusal of the picker's check that comes after sign-in leaves the session", async () => {
+  await publishCorridor({ restricted: false }, id);
+  await app.contact(id);
+  await publishCorridor({ restricted: true }, id);
+  app.network = async ({ name, pass }) => {
+    const response = await pass();
+    if (name === 'location_status') await app.signIn(id, code);
+    return response;
+  };
+  await app.checkCopiesAgainst([{ id, restricted: true }]);
+  expect(app.tokenFor(id)).toEqual(expect.any(String));
+});
+
 describe('once signed in', () => {
   let token;
   const stored = () => [...app.storage.rows.values()].join();
