@@ -30,6 +30,12 @@ export function dismissNotice(): void {
   useNoticeStore.setState(({ notices }) => ({ notices: notices.slice(1) }));
 }
 
+export function withdrawNotices(texts: ReadonlySet<string>): void {
+  useNoticeStore.setState(({ notices }) => ({
+    notices: notices.filter(({ text }) => !texts.has(text)),
+  }));
+}
+
 export function ask(question: Question): void {
   useNoticeStore.setState({ question });
 }

@@ -52,7 +52,7 @@ test('a pull refreshes, and leaves a category that has lost its news', async () 
   expect(screen.getByRole('tab', { name: 'All' })).toBeSelected();
 });
 
-test("the open location's notice is shown and refreshes News", async () => {
+test("the open location's notice is shown, refreshes News, and leaves with the location", async () => {
   const app = await renderApp('/news');
   await screen.findByText('Spring concert');
   leaveOnly('drill');
@@ -65,7 +65,7 @@ test("the open location's notice is shown and refreshes News", async () => {
 
   app.unmount();
   emitNotice({ locationId: 'sample-campus', title: 'Too late' });
-  expect(useNoticeStore.getState().notices.map(({ text }) => text)).not.toContain('Too late');
+  expect(useNoticeStore.getState().notices).toEqual([]);
 });
 
 test("an event shows the location's time, and saving toggles", async () => {
