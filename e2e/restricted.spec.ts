@@ -120,6 +120,19 @@ test.describe('once signed in', () => {
     await expect(floorPlan(page)).toBeVisible();
   });
 
+  test("after sign-out, the browser's HTTP cache holds none of it", async ({ page }) => {
+    await signOut(page);
+    const reads = (await page.requests()).filter((each) => each.url().includes('location_id='));
+    expect(reads.length).toBeGreaterThan(5);
+    for (const read of reads) {
+      const cached = await page.evaluate(
+        (url) => fetch(url, { cache: 'force-cache' }).then((answer) => answer.text(), String),
+        read.url(),
+      );
+      expect(cached).not.toContain('Old Library');
+    }
+  });
+
   test('expiry leads back to sign-in, also with no connection', async ({
     page,
     context,

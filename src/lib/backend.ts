@@ -18,12 +18,16 @@ let client: SupabaseClient | undefined;
 
 export function backend(): SupabaseClient {
   if (settings.kind !== 'server') throw new Failure('unreachable');
-  // Giving `accessToken` turns Supabase Auth off. A location's token is set on each of its requests.
-  client ??= createClient(settings.url, settings.key, { accessToken: async () => null });
+  client ??= createClient(settings.url, settings.key, {
+    // This turns Supabase Auth off. A location's token is set on each of its requests.
+    accessToken: async () => null,
+    // A browser's HTTP cache would keep restricted content after sign-out.
+    global: { fetch: (url, options) => fetch(url, { ...options, cache: 'no-store' }) },
+  });
   return client;
 }
 
-/** Runs one request with a signal that aborts when `signal` does, or after the timeout. */
+/** Runs one request, and gives it up when `signal` aborts or the time runs out. */
 export async function withDeadline<T>(
   signal: AbortSignal | undefined,
   request: (signal: AbortSignal) => PromiseLike<T>,
@@ -33,8 +37,12 @@ export async function withDeadline<T>(
   const abort = (): void => deadline.abort();
   const timer = setTimeout(abort, TIMEOUT_MS);
   signal?.addEventListener('abort', abort);
+  // On Android, Expo's fetch never ends the read of a body that was cut off or aborted midway.
+  const givenUp = new Promise<never>((_, reject) =>
+    deadline.signal.addEventListener('abort', () => reject(new Failure('unreachable'))),
+  );
   try {
-    return await request(deadline.signal);
+    return await Promise.race([request(deadline.signal), givenUp]);
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);

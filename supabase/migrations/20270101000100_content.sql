@@ -90,7 +90,7 @@ create table public.spaces (
   lat public.latitude not null,
   lon public.longitude not null,
   is_landmark boolean not null default false,
-  -- The app checks a profile's fields, and shows the space without one that is malformed.
+  -- The app checks a profile's fields, and leaves out any that is malformed.
   profile jsonb check (jsonb_typeof(profile) = 'object'),
   code text,
   aliases text[] not null default '{}'

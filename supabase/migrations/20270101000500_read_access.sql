@@ -3,8 +3,13 @@
 
 -- The API has checked the token's signature and expiry. Its code is looked up on every request,
 -- so revoking a code ends its sessions at once.
+--
+-- Every read of content passes here, so this also keeps the answer out of a phone's HTTP cache,
+-- where it would outlast sign-out. Expo's fetch has no option for that.
 create function private.readable_locations() returns setof text
 language sql stable security definer set search_path = '' as $$
+  select set_config('response.headers', '[{"Cache-Control": "no-store"}]', true);
+
   select id::text from public.locations where not restricted
   union all
   select location_id::text from public.access_codes

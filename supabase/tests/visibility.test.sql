@@ -52,5 +52,23 @@ from guarded, app_roles, (values
 ) token (what, location, claims)
 where has_table_privilege(role, name, 'select');
 
+-- The API reads this setting beside the rows, as here.
+create function pg_temp.headers_sent(relation regclass) returns jsonb language plpgsql as $$
+declare
+  query constant text := format(
+    'select nullif(current_setting(''response.headers''), ''''), count(*) from %s', relation
+  );
+  headers jsonb;
+begin
+  perform set_config('response.headers', '', true), set_config('role', 'anon', true);
+  execute query into headers;
+  reset role;
+  return headers;
+end
+$$;
+
+select is(pg_temp.headers_sent(name), '[{"Cache-Control": "no-store"}]', name || ' is never cached')
+from guarded where has_table_privilege('anon', name, 'select');
+
 select * from finish();
 rollback;

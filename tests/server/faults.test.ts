@@ -73,11 +73,20 @@ describe('a download that was cut', () => {
   });
 });
 
-test('a request that hangs is given up after 10 s, once, and loses nothing', async () => {
+test.each([
+  [
+    'a request that hangs',
+    ({ signal }) =>
+      new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason))),
+  ],
+  [
+    "a body that never ends and ignores the abort, as in Expo's fetch on Android,",
+    () => Object.assign(new Response(), { text: () => new Promise(() => {}) }),
+  ],
+])('%s is given up after 10 s, once, and loses nothing', async (_, network) => {
   const app = await before.restart();
   await app.shown(id);
-  app.network = ({ signal }) =>
-    new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+  app.network = network;
   jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const contact = app.contact(id);
   await jest.advanceTimersByTimeAsync(9_999);
