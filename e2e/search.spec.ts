@@ -1,19 +1,12 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { operatorClient, publishVenue, removeVenue, uniqueId } from '../tests/support/operator';
+import { operatorClient } from '../tests/support/operator';
 import { searchVenue } from '../tests/support/searchVenue';
 import { floorPlan } from './support/entrance';
+import { testWith } from './support/ownVenue';
 import { announced, button, expectAccessible, openLink, openTab, shown } from './support/visitor';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-  location: async ({}, provide) => {
-    const id = uniqueId('search');
-    await publishVenue(searchVenue(id));
-    await provide(id);
-    await removeVenue(id);
-  },
-});
+const test = testWith(searchVenue);
 
 const field = (page) => page.getByRole('textbox', { name: 'Search for a space' });
 const rows = (page) => page.getByRole('button').and(page.getByTestId('space-row'));

@@ -13,7 +13,7 @@ import { CodeField } from '@/components/venues/CodeField';
 import { paths } from '@/constants/paths';
 import { chooseVenue, leaveVenue } from '@/hooks/entering';
 import { useQueryParam } from '@/hooks/useQueryParam';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useUnlock } from '@/hooks/useUnlock';
 import { useVenueDirectory } from '@/hooks/useVenueDirectory';
 import { CODE_LENGTH } from '@/services/accessService';
 
@@ -26,7 +26,7 @@ export default function UnlockScreen(): ReactElement {
 function UnlockForm({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const { submit, busy, refusal, clearRefusal, lockedUntil, ended } = useSignIn(venueId);
+  const { submit, busy, refusal, clearRefusal, lockedUntil, ended } = useUnlock(venueId);
   const { listings, current } = useVenueDirectory();
   const listing = listings.find(({ id }) => id === venueId);
   const stacked = useNavigation().canGoBack();

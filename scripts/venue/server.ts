@@ -7,7 +7,7 @@ import { generateAccessCode, hashAccessCode } from '../../supabase/functions/_sh
 import { call } from './connection';
 import { splitForUpload } from './uploadParts';
 
-export interface Publication {
+interface Publication {
   outcome: 'published';
   /** The file says that the location is open, but it was restricted in the database. */
   keptRestricted: boolean;

@@ -7,7 +7,7 @@ import { heldMap, heldNews, liveMap, liveNews } from '@/stores/venueQueries';
 import { useOnline } from './useOnline';
 import { useVenueMap } from './useVenueMap';
 
-export interface Staleness {
+interface Staleness {
   cause: FailureKind;
   updatedAt: number;
 }

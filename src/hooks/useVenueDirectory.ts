@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { hasServer } from '@/lib/backend';
 import { failureKind, valueOf, type FailureKind } from '@/lib/failures';
-import { queryKeys, refetchInterval } from '@/lib/queries';
+import { cacheKeys, refetchInterval } from '@/lib/queries';
 import { listCopies } from '@/services/snapshotService';
 import { sampleVenue } from '@/services/venueSample';
 import { fetchListings } from '@/services/venueService';
@@ -28,9 +28,9 @@ interface VenueDirectory {
 
 export function useVenueDirectory(): VenueDirectory {
   const offline = !useOnline() && hasServer;
-  const kept = useQuery({ queryKey: queryKeys.copies, queryFn: listCopies, gcTime: 0 });
+  const kept = useQuery({ queryKey: cacheKeys.copies, queryFn: listCopies, gcTime: 0 });
   const served = useQuery({
-    queryKey: queryKeys.listings,
+    queryKey: cacheKeys.listings,
     queryFn: async ({ signal }): Promise<VenueListing[]> => {
       if (!hasServer) return [sampleVenue().location];
       const listings = valueOf(await fetchListings(signal));

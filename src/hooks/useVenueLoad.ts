@@ -9,7 +9,7 @@ import type { VenueMap } from '@/types/venue';
 /** Whether the server has said that the map on show is its latest. */
 export type Freshness = 'checking' | 'confirmed' | 'unconfirmed';
 
-export type VenueLoad =
+type VenueLoad =
   | { state: 'reading' | 'downloading' }
   | { state: 'failed'; failure: FailureKind }
   | { state: 'ready'; map: VenueMap; freshness: Freshness };

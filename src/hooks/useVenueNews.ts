@@ -11,8 +11,6 @@ const NO_NEWS: NewsItem[] = [];
 
 export interface VenueNews {
   items: NewsItem[];
-  /** There is nothing to show yet. */
-  loading: boolean;
   /** The last request failed; `items` is the offline copy, if there is one. */
   failed: boolean;
   /** A call of `refresh` is under way. */
@@ -29,14 +27,13 @@ export interface VenueNews {
 /** The open location's news. The guard does the fetching. */
 export function useVenueNews(): VenueNews {
   const locationId = useVenueMap().location.id;
-  const { data: copy, isPending } = useQuery(heldNews(locationId));
+  const { data: copy } = useQuery(heldNews(locationId));
   const { data: ids, isError: failed } = useQuery({ ...liveNews(locationId), enabled: false });
   const [refreshing, setRefreshing] = useState(false);
   const confirmedIds = failed ? null : ids;
 
   return {
     items: copy?.items ?? NO_NEWS,
-    loading: isPending || (!copy && !failed),
     failed,
     refreshing,
     refresh: useCallback(() => {

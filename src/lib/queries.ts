@@ -20,7 +20,7 @@ export const queries = new QueryClient({
   },
 });
 
-export const queryKeys = {
+export const cacheKeys = {
   listings: ['listings'],
   copies: ['copies'],
   /** All of one location: what is `held` in memory, and the `live` requests that renew it. */

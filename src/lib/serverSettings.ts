@@ -1,6 +1,6 @@
 export type SettingsFault = 'noUrl' | 'noKey' | 'badUrl' | 'badKey' | 'secretKey';
 
-export type ServerSettings =
+type ServerSettings =
   | { kind: 'sample' }
   | { kind: 'server'; url: string; key: string }
   | { kind: 'faulty'; fault: SettingsFault };

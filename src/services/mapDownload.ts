@@ -1,5 +1,6 @@
 import { VENUE_LIMITS } from '@/constants/limits';
 import { keptPoint } from '@/features/offline-copy/packLists';
+import { LIST_NAMES } from '@/features/venue-file/problem';
 import { mapErrors } from '@/features/venue-file/readVenue';
 import { lenientVenueSchema } from '@/features/venue-file/schema';
 import { sizeErrors } from '@/features/venue-file/sizeErrors';
@@ -10,12 +11,12 @@ import type { Point, VenueFile, VenueMap } from '@/types/venue';
 
 import type { MapCopy } from './snapshotService';
 import { fetchStatus, type VenueStatus } from './venueService';
-import { LISTS, readList, TABLES } from './venueTables';
+import { readList, TABLES } from './venueTables';
 
 /** A download starts again when a publish overtakes it. */
 const MAX_STARTS = 3;
 
-const MAP_LISTS = LISTS.filter((list) => list !== 'newsItems');
+const MAP_LISTS = LIST_NAMES.filter((list) => list !== 'newsItems');
 
 type MapList = (typeof MAP_LISTS)[number];
 type Readings = Record<MapList, Reading<unknown>>;

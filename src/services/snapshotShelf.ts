@@ -45,8 +45,8 @@ const recordSchema = z.object({
   news: z.nullable(partSchema),
 });
 
-export type Part = z.infer<typeof partSchema>;
-export type CopyRecord = z.infer<typeof recordSchema>;
+type Part = z.infer<typeof partSchema>;
+type CopyRecord = z.infer<typeof recordSchema>;
 
 const recordKey = (locationId: string): string => RECORD + encodeURIComponent(locationId);
 const chunkKeys = ({ name, chunks }: Part): string[] =>

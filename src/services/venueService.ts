@@ -1,13 +1,12 @@
 import * as z from 'zod/mini';
 
+import { LIST_NAMES } from '@/features/venue-file/problem';
 import { readListings } from '@/features/venue-file/readVenue';
 import { backend } from '@/lib/backend';
 import { readPages, send, type Caller, type Row } from '@/lib/database';
 import { attempt, Failure } from '@/lib/failures';
 import type { Outcome } from '@/types/outcome';
 import type { VenueListing } from '@/types/venue';
-
-import { LISTS } from './venueTables';
 
 const MAX_LISTINGS = 20_000;
 
@@ -17,7 +16,7 @@ const statusSchema = z.union([
     state: z.literal('ok'),
     revision: z.string(),
     location: z.looseObject({ id: z.string(), restricted: z.boolean() }),
-    counts: z.record(z.enum(LISTS), z.int()),
+    counts: z.record(z.enum(LIST_NAMES), z.int()),
   }),
 ]);
 

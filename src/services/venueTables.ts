@@ -1,3 +1,4 @@
+import type { ListName } from '@/features/venue-file/problem';
 import { backend } from '@/lib/backend';
 import { readPages, type Caller, type Reading, type Row } from '@/lib/database';
 
@@ -40,9 +41,6 @@ export const TABLES = {
     pageRows: 200,
   },
 };
-
-export type ListName = keyof typeof TABLES;
-export const LISTS = Object.keys(TABLES) as ListName[];
 
 export function readList<Item>(
   list: ListName,

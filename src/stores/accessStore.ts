@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 
-import { queries, queryKeys } from '@/lib/queries';
+import { queries, cacheKeys } from '@/lib/queries';
 import { hasExpired, requestSession, type Refusal, type Session } from '@/services/accessService';
 import { readSessions, writeSessions } from '@/services/accessVault';
 import { listCopies, removeCopy } from '@/services/snapshotService';
@@ -72,7 +72,7 @@ export function forgetContent(locationId: string): void {
 export function endAccess(locationId: string): void {
   noteRestricted(locationId, true);
   // This also calls off any download, which would otherwise store the content again.
-  queries.removeQueries({ queryKey: queryKeys.venue(locationId) });
+  queries.removeQueries({ queryKey: cacheKeys.venue(locationId) });
   forgetContent(locationId);
   setSession(locationId, null);
 }

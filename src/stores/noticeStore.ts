@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-export interface Notice {
+interface Notice {
   text: string;
   tone: 'ink' | 'success' | 'error';
 }
 
-export interface Question {
+interface Question {
   title: string;
   body?: string;
   /** Cancel is always offered after these. */

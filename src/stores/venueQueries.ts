@@ -8,7 +8,7 @@ import { create } from 'zustand';
 import { translator } from '@/i18n/translator';
 import { hasServer } from '@/lib/backend';
 import { Failure, failureKind, valueOf } from '@/lib/failures';
-import { queries, queryKeys } from '@/lib/queries';
+import { queries, cacheKeys } from '@/lib/queries';
 import { downloadMap, type Download } from '@/services/mapDownload';
 import { fetchNews, type LiveNews } from '@/services/newsService';
 import * as copies from '@/services/snapshotService';
@@ -23,13 +23,13 @@ import { notify } from './noticeStore';
 export const useDownloadStore = create(() => ({ percent: 0 }));
 
 export const heldMap = (locationId: string): UseQueryOptions<copies.MapCopy | null> => ({
-  queryKey: queryKeys.venue(locationId, 'held', 'map'),
+  queryKey: cacheKeys.venue(locationId, 'held', 'map'),
   queryFn: () => (hasServer ? copies.readMapCopy(locationId) : null),
   staleTime: Infinity,
 });
 
 export const heldNews = (locationId: string): UseQueryOptions<copies.NewsCopy | null> => ({
-  queryKey: queryKeys.venue(locationId, 'held', 'news'),
+  queryKey: cacheKeys.venue(locationId, 'held', 'news'),
   queryFn: () => (hasServer ? copies.readNewsCopy(locationId) : null),
   staleTime: Infinity,
 });
@@ -45,7 +45,7 @@ function checkStatus(locationId: string): Promise<VenueStatus> {
   const token = tokenFor(locationId);
   return queries.fetchQuery({
     // With the token in the key, a new session never joins a call made without it.
-    queryKey: [...queryKeys.venue(locationId, 'live', 'status'), token],
+    queryKey: [...cacheKeys.venue(locationId, 'live', 'status'), token],
     queryFn: async ({ signal }) => valueOf(await fetchStatus(locationId, { token, signal })),
   });
 }
@@ -64,7 +64,7 @@ async function ensureKept(copy: copies.MapCopy): Promise<void> {
 /** The pages of a download that failed stay in memory for a while, and the next try carries on. */
 async function download(status: VenueStatus, signal: AbortSignal): Promise<copies.MapCopy> {
   const { id } = status.location;
-  const queryKey = queryKeys.venue(id, 'held', 'pages');
+  const queryKey = cacheKeys.venue(id, 'held', 'pages');
   const soFar = queries.setQueryData<Download>(queryKey, (earlier = {}) => earlier)!;
   const copy = valueOf(
     await downloadMap(status, soFar, { token: tokenFor(id), signal }, (fraction) =>
@@ -156,7 +156,7 @@ function live<T>(
   renew: (locationId: string, signal: AbortSignal) => Promise<T | null>,
 ): (locationId: string) => UseQueryOptions<T | null> {
   return (locationId) => ({
-    queryKey: queryKeys.venue(locationId, 'live', name),
+    queryKey: cacheKeys.venue(locationId, 'live', name),
     queryFn: ({ signal }) => {
       const token = tokenFor(locationId);
       return renew(locationId, signal).catch((error: unknown) => {

@@ -49,7 +49,7 @@ export const typeface = {
   display: 'PlusJakartaSans_700Bold',
 } as const;
 
-export const textStyles = {
+export const typeScale = {
   title: { fontFamily: typeface.display, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
   headline: { fontFamily: typeface.heading, fontSize: 24, lineHeight: 32 },
   heading: { fontFamily: typeface.heading, fontSize: 20, lineHeight: 28 },

@@ -1,15 +1,5 @@
+import { EMPTY_PROFILE } from '../../scripts/sample/draw/sheet';
 import { at, makeVenue } from './makeVenue';
-
-const emptyProfile = {
-  hours: null,
-  description: null,
-  facilities: [],
-  accessibility: null,
-  phone: null,
-  email: null,
-  instructions: null,
-  links: [],
-};
 
 export const LONG_WORD = 'Zeitschriftenlesesaalarbeitsplatzreservierungsautomaten';
 
@@ -42,12 +32,12 @@ export const contentVenue = (id, parts = {}) =>
   makeVenue({
     spaces: [
       { id: 'library', name: 'Library', categoryId: 'common_areas', profile: library },
-      { id: 'desk', name: 'Front Desk', profile: { ...emptyProfile, hours: lunchBreak } },
+      { id: 'desk', name: 'Front Desk', profile: { ...EMPTY_PROFILE, hours: lunchBreak } },
       {
         id: 'hall',
         name: 'Great Hall',
         floorId: 'f2',
-        profile: { ...emptyProfile, description: 'Seats 300.' },
+        profile: { ...EMPTY_PROFILE, description: 'Seats 300.' },
       },
     ],
     graphNodes: [{ spaceId: 'library' }, { spaceId: 'desk', point: at(5, 0) }],

@@ -19,7 +19,7 @@ import type { NewsItem } from '@/types/venue';
 
 const renderRow = ({ item }: { item: NewsItem }): ReactElement => <NewsRow item={item} />;
 
-export default function NewsScreen(): ReactElement {
+export default function NewsTab(): ReactElement {
   const { t } = useTranslation();
   const map = useVenueMap();
   const news = useVenueNews();

@@ -12,7 +12,7 @@ import { useVenueMap } from '@/hooks/useVenueMap';
 import { useVenueNews } from '@/hooks/useVenueNews';
 import { useReadingListStore } from '@/stores/readingListStore';
 
-export default function SavedScreen(): ReactElement {
+export default function SavedTab(): ReactElement {
   const { t } = useTranslation();
   const { location } = useVenueMap();
   const { isWithdrawn } = useVenueNews();

@@ -9,7 +9,7 @@ import { useRoomToSearch } from '@/hooks/useRoomToSearch';
 import { centreOnSpace } from '@/stores/venueStore';
 import type { Space } from '@/types/venue';
 
-export default function SearchScreen(): ReactElement {
+export default function SearchTab(): ReactElement {
   const { t } = useTranslation();
   const finder = useRef<SpaceFinderHandle>(null);
   // A tab stays mounted, so `autoFocus` would work on the first visit only.

@@ -20,7 +20,7 @@ import { useVenueMap } from '@/hooks/useVenueMap';
 import { hasServer } from '@/lib/backend';
 import { setConsent, usePreferencesStore } from '@/stores/preferencesStore';
 
-export default function SettingsScreen(): ReactElement {
+export default function SettingsTab(): ReactElement {
   const { t } = useTranslation();
   const { location } = useVenueMap();
   const { accessibleDefault, analyticsConsent } = usePreferencesStore();

@@ -10,7 +10,7 @@ export function toPoint([x, y]: XY): Point {
   return { lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) };
 }
 
-const EMPTY_PROFILE: Profile = {
+export const EMPTY_PROFILE: Profile = {
   hours: null,
   description: null,
   facilities: [],

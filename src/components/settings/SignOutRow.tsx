@@ -2,14 +2,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignedInVenues } from '@/hooks/useSignedInVenues';
 import { ask, notify } from '@/stores/noticeStore';
 
 import { CommandRow } from './CommandRow';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
-  const { signedInIds, signOut } = useSignOut();
+  const { signedInIds, signOut } = useSignedInVenues();
   const signedIn = signedInIds.length > 0;
   const leave = (): void => {
     signOut();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { palette, textStyles, type Colour } from '@/theme/tokens';
+import { palette, typeScale, type Colour } from '@/theme/tokens';
 
 interface TxtProps extends TextProps {
-  variant?: keyof typeof textStyles;
+  variant?: keyof typeof typeScale;
   colour?: Colour;
 }
 
@@ -15,7 +15,7 @@ export function Txt({ variant = 'body', colour = 'ink', style, ...rest }: TxtPro
 }
 
 const styles = StyleSheet.create({
-  ...textStyles,
+  ...typeScale,
   // A browser otherwise lets one long word push its row off the screen.
   text: { minWidth: 0 },
 });

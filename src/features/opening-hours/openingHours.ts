@@ -6,7 +6,7 @@ const DAY = 24 * 60;
 const WEEK = 7 * DAY;
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
-export interface OpeningWeek {
+interface OpeningWeek {
   /** Null when the phone cannot tell the location's time. */
   open: boolean | null;
   days: { day: number; today: boolean; spans: OpeningSpan[] }[];

@@ -4,7 +4,7 @@ import type { Floor, GraphEdge, VenueMap } from '@/types/venue';
 
 export const nodesById = perVenue((map) => byId(map.graphNodes));
 
-export interface LevelMismatch {
+interface LevelMismatch {
   edge: GraphEdge;
   from: Floor;
   to: Floor;

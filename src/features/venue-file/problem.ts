@@ -3,8 +3,6 @@ export interface Problem {
   /** The item at fault, such as `space "library"`. */
   item: string;
   message: string;
-  /** The location is past a stated limit. */
-  tooLarge?: boolean;
 }
 
 export const ITEM_NOUNS = {

@@ -144,7 +144,6 @@ describe('limits', () => {
         {
           item: 'file',
           message: `${list} has ${limit + 1} items; the limit is ${limit}`,
-          tooLarge: true,
         },
       ]);
     }

@@ -8,7 +8,7 @@ export function sizeErrors(data: unknown): Problem[] {
   const excess = (path: string[], items: unknown, limit: number): Problem[] => {
     if (!Array.isArray(items) || items.length <= limit) return [];
     const cause = `has ${items.length} items; the limit is ${limit}`;
-    return [{ ...problemAt(data, path, cause), tooLarge: true }];
+    return [problemAt(data, path, cause)];
   };
   const layers = isRecord(data.mapLayers) ? Object.entries(data.mapLayers) : [];
   return [

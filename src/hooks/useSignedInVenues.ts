@@ -4,7 +4,7 @@ import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useVenueMap } from './useVenueMap';
 
 /** Signs out of every restricted location. If one of them is open, the guard leads to the picker. */
-export function useSignOut(): { signedInIds: string[]; signOut: () => void } {
+export function useSignedInVenues(): { signedInIds: string[]; signOut: () => void } {
   const openId = useVenueMap().location.id;
   const signedInIds = useSessionStore((state) => state.sessions).map((each) => each.locationId);
   const signOut = (): void => {

@@ -12,7 +12,7 @@ import {
 
 import { enterVenue } from './entering';
 
-interface SignIn {
+interface Unlock {
   submit: (code: string) => void;
   busy: boolean;
   refusal: Exclude<Refusal['error'], 'locked' | 'not_restricted'> | null;
@@ -23,7 +23,7 @@ interface SignIn {
   ended: boolean;
 }
 
-export function useSignIn(locationId: string): SignIn {
+export function useUnlock(locationId: string): Unlock {
   const lockedUntil = useAccessStore(
     ({ locks }) => locks.find((lock) => lock.locationId === locationId)?.until,
   );
