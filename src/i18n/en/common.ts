@@ -6,7 +6,6 @@ export const common = {
   dismiss: 'Dismiss',
   retry: 'Try again',
   loading: 'Loading',
-  share: 'Share',
   linkCopied: 'Link copied',
   shareFailed: 'The link could not be shared.',
   saveFailed: 'This change could not be saved on your device. Free some storage and try again.',
