@@ -80,7 +80,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it.' },
-        { object: 'crypto', property: 'randomUUID', message: 'Hermes lacks it: use expo-crypto.' },
+        { property: 'randomUUID', message: 'Hermes and plain http lack it: use lib/randomId.' },
         { object: 'Intl', property: 'PluralRules', message: 'Hermes lacks it.' },
         { object: 'Intl', property: 'ListFormat', message: 'Hermes lacks it.' },
         { object: 'Intl', property: 'Segmenter', message: 'Hermes lacks it.' },

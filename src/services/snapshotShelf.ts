@@ -4,10 +4,10 @@
  * sees, so a copy is replaced whole or not at all. Callers run one operation at a time.
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import * as z from 'zod/mini';
 
 import { runsOf } from '@/features/offline-copy/columns';
+import { randomId } from '@/lib/randomId';
 import { checksum } from '@/lib/squeeze';
 import { isStorageFull, keysUnder, parseStored, type TextStorage } from '@/lib/storage';
 import { restrictedStorage } from '@/lib/vault';
@@ -128,7 +128,7 @@ export async function writePart(
   updatedAt: number,
 ): Promise<Part> {
   const chunks = runsOf(text, CHUNK_LENGTH);
-  const part = { name: randomUUID(), chunks: chunks.length, checksum: checksum(text), updatedAt };
+  const part = { name: randomId(), chunks: chunks.length, checksum: checksum(text), updatedAt };
   for (const [index, key] of chunkKeys(part).entries()) {
     await writeMakingRoom(storageFor(listing), key, chunks[index]!, listing.id);
   }

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 
 import { queries, cacheKeys } from '@/lib/queries';
+import { randomId } from '@/lib/randomId';
 import { hasExpired, requestSession, type Refusal, type Session } from '@/services/accessService';
 import { readSessions, writeSessions } from '@/services/accessVault';
 import { listCopies, removeCopy } from '@/services/snapshotService';
@@ -21,7 +21,7 @@ const schema = z.object({
 });
 
 export const useAccessStore = createDeviceStore<z.infer<typeof schema>>('access', schema, () => ({
-  deviceId: randomUUID(),
+  deviceId: randomId(),
   restrictedIds: [],
   locks: [],
 }));

@@ -1,5 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import * as z from 'zod/mini';
+
+import { randomId } from '@/lib/randomId';
 
 import { createDeviceStore } from './deviceStore';
 
@@ -17,7 +18,7 @@ export const usePreferencesStore = createDeviceStore<z.infer<typeof schema>>(
   () => ({
     accessibleDefault: false,
     analyticsConsent: 'unset',
-    installId: randomUUID(),
+    installId: randomId(),
     lastLocationId: null,
     positionHintShown: false,
   }),

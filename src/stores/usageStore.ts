@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { hasServer } from '@/lib/backend';
+import { randomId } from '@/lib/randomId';
 import { eraseEvents, sendEvent, type UsageEvent } from '@/services/usageService';
 
 import { usePreferencesStore } from './preferencesStore';
@@ -19,7 +19,7 @@ export function recordUsage(name: UsageEvent['name'], locationId: string): void 
 export async function eraseUsage(): Promise<boolean> {
   useUsageStore.setState({ erasing: true });
   const erased = await eraseEvents(usePreferencesStore.getState().installId);
-  if (erased) usePreferencesStore.setState({ installId: randomUUID() });
+  if (erased) usePreferencesStore.setState({ installId: randomId() });
   useUsageStore.setState({ erasing: false });
   return erased;
 }

@@ -6,7 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-maps', () => require('./mapsMock'));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-secure-store', () => require('./secureStoreMock'));
 jest.mock('expo-location', () => require('./locationMock'));
 
