@@ -18,7 +18,7 @@ const singleIcons = {
 const restrict = (patterns) => ({
   'no-restricted-imports': ['error', { paths: [singleIcons], patterns }],
 });
-const TESTS = ['**/*.test.*', 'tests/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', '**/node_modules', 'test-results', 'expo-env.d.ts'] },
