@@ -1,3 +1,5 @@
+import { jwtDecode } from 'jwt-decode';
+
 export type SettingsFault = 'noUrl' | 'noKey' | 'badUrl' | 'badKey' | 'secretKey';
 
 type ServerSettings =
@@ -18,9 +20,10 @@ export function readProjectUrl(text: string): string | null {
 
 /** The older kind of key is a JWT that names its role. */
 function isSecretKey(key: string): boolean {
-  const claims = key.split('.')[1]?.replaceAll('-', '+').replaceAll('_', '/') ?? '';
   try {
-    return key.startsWith('sb_secret_') || atob(claims).includes('"service_role"');
+    return (
+      key.startsWith('sb_secret_') || jwtDecode<{ role?: string }>(key).role === 'service_role'
+    );
   } catch {
     return false;
   }

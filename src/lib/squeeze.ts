@@ -32,10 +32,3 @@ export function unsqueeze(text: string): (() => unknown)[] {
     .split('\n')
     .map((line) => () => JSON.parse(strFromU8(gunzipSync(toByteArray(line)), true)));
 }
-
-/** FNV-1a. It finds damage before any line is inflated, and fflate checks no CRC. */
-export function checksum(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return hash;
-}

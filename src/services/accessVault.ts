@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import * as z from 'zod/mini';
 
-import { createQueue } from '@/lib/queue';
 import { parseStored } from '@/lib/storage';
 import { tokenStorage } from '@/lib/vault';
 
@@ -15,7 +15,7 @@ const entrySchema = z.object({
 /** The keychain cannot list its keys and suits small values, so sessions take numbered slots. */
 const slotKey = (slot: number): string => `indoor.session.${slot}`;
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 async function readSlots(): Promise<string[]> {
   const texts: string[] = [];

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 
 import { runsOf } from '@/features/offline-copy/columns';
 import { packMap, unpackMap } from '@/features/offline-copy/packMap';
-import { createQueue } from '@/lib/queue';
 import { squeeze, unsqueeze } from '@/lib/squeeze';
 import type { NewsItem, VenueListing, VenueMap } from '@/types/venue';
 
@@ -24,7 +24,7 @@ export interface NewsCopy {
   updatedAt: number;
 }
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** Storage may fail at any time, and the app carries on without it. */
 function onShelf<T>(fallback: T, job: () => Promise<T>): Promise<T> {

@@ -4,11 +4,11 @@
  * sees, so a copy is replaced whole or not at all. Callers run one operation at a time.
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { bstr as checksum } from 'crc-32';
 import * as z from 'zod/mini';
 
 import { runsOf } from '@/features/offline-copy/columns';
 import { randomId } from '@/lib/randomId';
-import { checksum } from '@/lib/squeeze';
 import { isStorageFull, keysUnder, parseStored, type TextStorage } from '@/lib/storage';
 import { restrictedStorage } from '@/lib/vault';
 import { VENUE_TYPES, type VenueListing } from '@/types/venue';
@@ -25,6 +25,7 @@ const STORAGES = [...new Set([restrictedStorage, AsyncStorage])];
 const partSchema = z.object({
   name: z.string(),
   chunks: z.int().check(z.maximum(MAX_CHUNKS)),
+  /** Finds damage before any line is inflated. fflate does not check gzip's own. */
   checksum: z.int(),
   /** When the server last confirmed it. */
   updatedAt: z.int(),

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { create } from 'zustand';
 
 import { queries, cacheKeys } from '@/lib/queries';
-import { randomId } from '@/lib/randomId';
+import { randomId, randomIdField } from '@/lib/randomId';
 import { hasExpired, requestSession, type Refusal, type Session } from '@/services/accessService';
 import { readSessions, writeSessions } from '@/services/accessVault';
 import { listCopies, removeCopy } from '@/services/snapshotService';
@@ -13,7 +13,7 @@ import { clearRecentSpaces } from './recentSpacesStore';
 
 const schema = z.object({
   /** Names this device to the sign-in lock. Not the installId, which an analytics erase changes. */
-  deviceId: z.uuid(),
+  deviceId: randomIdField,
   /** Locations known to need a session, so that they lead to sign-in even with no connection. */
   restrictedIds: z.array(z.string()),
   /** The server counts failures; this only keeps the end of its lock in view after a restart. */

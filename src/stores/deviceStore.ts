@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import * as z from 'zod/mini';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { translator } from '@/i18n/translator';
-import { createQueue } from '@/lib/queue';
 import { salvage } from '@/lib/salvage';
 import { keysUnder, parseStored } from '@/lib/storage';
 import { writeOverCopies } from '@/services/snapshotService';
@@ -37,7 +37,7 @@ async function readRows(): Promise<(key: string) => Row> {
 
 let rowAtLaunch: ((key: string) => Row) | undefined;
 const launchRead = readRows().then((rowOf) => (rowAtLaunch = rowOf));
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 async function writeRow(key: string, state: object): Promise<void> {
   const text = JSON.stringify({ state, version: VERSION });

@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
 
-import { randomId } from '@/lib/randomId';
+import { randomId, randomIdField } from '@/lib/randomId';
 
 import { createDeviceStore } from './deviceStore';
 
 const schema = z.object({
   accessibleDefault: z.boolean(),
   analyticsConsent: z.enum(['unset', 'granted', 'denied']),
-  installId: z.uuid(),
+  installId: randomIdField,
   lastLocationId: z.nullable(z.string()),
   positionHintShown: z.boolean(),
 });

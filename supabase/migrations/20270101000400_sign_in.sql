@@ -12,7 +12,7 @@ create table public.access_codes (
 
 create table public.sign_in_attempts (
   location_id public.item_id not null references public.locations on delete cascade,
-  device_id uuid not null,
+  device_id public.item_id not null,
   failed_at timestamptz[] not null default '{}',
   locked_until timestamptz,
   last_tried_at timestamptz not null default now(),
@@ -51,7 +51,7 @@ begin
 end
 $$;
 
-create function public.try_access_code(location_id text, device_id uuid, code_hash text)
+create function public.try_access_code(location_id text, device_id text, code_hash text)
 returns jsonb
 language plpgsql set search_path = '' as $$
 #variable_conflict use_variable

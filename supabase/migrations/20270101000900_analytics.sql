@@ -1,7 +1,7 @@
 -- Usage events. Only the two analytics functions, with the secret key, touch this table.
 create table public.analytics_events (
   id uuid primary key default gen_random_uuid(),
-  install_id uuid not null,
+  install_id public.item_id not null,
   -- analytics-ingest holds the list of names.
   name text not null check (name ~ '^[a-z_]{1,40}$'),
   location_id public.item_id not null references public.locations on delete cascade,

@@ -2,10 +2,11 @@ import * as z from 'zod/mini';
 
 import { database } from '../_shared/database.ts';
 import { USAGE_EVENT_NAMES } from '../_shared/eventNames.ts';
+import { randomIdField } from '../_shared/randomIdField.ts';
 import { locationIdField, refusal, serveJson } from '../_shared/serveJson.ts';
 
 const usageEvent = z.strictObject({
-  installId: z.guid(),
+  installId: randomIdField,
   name: z.enum(USAGE_EVENT_NAMES),
   locationId: locationIdField,
   // A phone's clock may be years out, so only a time before 1970 is refused.

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { hashAccessCode, normaliseAccessCode } from '../_shared/accessCode.ts';
 import { database } from '../_shared/database.ts';
+import { randomIdField } from '../_shared/randomIdField.ts';
 import { locationIdField, refusal, serveJson } from '../_shared/serveJson.ts';
 import { loadSessionSigner } from './sessionSigner.ts';
 
@@ -13,7 +14,7 @@ const REFUSAL_STATUS = { wrong_code: 401, gone: 404, not_restricted: 409, locked
 
 const signInRequest = z.strictObject({
   locationId: locationIdField,
-  deviceId: z.guid(),
+  deviceId: randomIdField,
   // Separators can neither make a code too short nor too long.
   code: z.string().check(
     z.minLength(6),

@@ -1,9 +1,0 @@
-/** Makes a queue: each job starts when the one before it has ended, however that ended. */
-export function createQueue(): <T>(job: () => Promise<T>) => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (job) => {
-    const result = last.then(job, job);
-    last = result;
-    return result;
-  };
-}
