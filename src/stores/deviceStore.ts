@@ -49,6 +49,11 @@ export function reportUnsaved(): void {
   notify(translator.t('common.saveFailed'), 'error');
 }
 
+type DeviceStore<T> = UseBoundStore<StoreApi<T>> & {
+  /** Whether the next launch would find this text, number or flag as it is now. */
+  isStored(field: keyof T): boolean;
+};
+
 /**
  * A zustand store of plain data that is kept on the device and checked against `schema` when read.
  * `name` has no dots.
@@ -57,24 +62,26 @@ export function createDeviceStore<T extends object>(
   name: string,
   schema: z.ZodMiniType<T>,
   initial: () => T,
-): UseBoundStore<StoreApi<T>> {
+): DeviceStore<T> {
   const key = PREFIX + name;
   const store = create<T>()(initial);
   let adopted: T | undefined;
+  let onDevice: Partial<T> | undefined;
   // What could not be read, or comes from a newer release, may still be good data.
   let mayOverwrite = false;
 
   const adopt = (row: Row): void => {
     const stored = envelope.safeParse(parseStored(row ?? null)).data;
     mayOverwrite = row !== undefined && (stored?.version ?? VERSION) <= VERSION;
-    adopted = salvage(schema, mayOverwrite ? stored?.state : null, store.getInitialState());
+    onDevice = mayOverwrite ? (stored?.state as typeof onDevice) : undefined;
+    adopted = salvage(schema, onDevice, store.getInitialState());
     store.setState(adopted, true);
   };
 
   store.subscribe((state) => {
     if (state === adopted) return;
     adopted = undefined;
-    if (mayOverwrite) writeRow(key, state).catch(reportUnsaved);
+    if (mayOverwrite) writeRow(key, state).then(() => (onDevice = state), reportUnsaved);
     else reportUnsaved();
   });
 
@@ -87,7 +94,9 @@ export function createDeviceStore<T extends object>(
       if (change.key === key) adopt(change.newValue);
     });
   }
-  return store;
+  return Object.assign(store, {
+    isStored: (field: keyof T) => onDevice?.[field] === store.getState()[field],
+  });
 }
 
 export async function deviceStoresRead(): Promise<void> {

@@ -12,6 +12,8 @@ export const useUsageStore = create(() => ({ erasing: false }));
 export function recordUsage(name: UsageEvent['name'], locationId: string): void {
   const { analyticsConsent, installId } = usePreferencesStore.getState();
   if (!hasServer || analyticsConsent !== 'granted' || useUsageStore.getState().erasing) return;
+  // Events under an id that the device forgets could never be erased.
+  if (!usePreferencesStore.isStored('installId')) return;
   sendEvent({ installId, name, locationId, at: new Date().toISOString() });
 }
 

@@ -38,6 +38,7 @@ export async function launch(storage = new LimitedStorage(), keychain = new Map(
     ...require('@/stores/preferencesStore'),
     ...require('@/stores/readingListStore'),
     ...require('@/stores/recentSpacesStore'),
+    ...require('@/stores/usageStore'),
     storage,
     keychain: entries,
     requests: [],
