@@ -74,6 +74,29 @@ test('a link to a route survives consent and sign-in', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Destination: Old Library' })).toBeVisible();
 });
 
+test('another tab leaves a waiting link and a route alone, until the session expires', async ({
+  page,
+  context,
+}) => {
+  async function visitElsewhere() {
+    const tab = await context.newPage();
+    await tab.goto('/go?location=sample-campus');
+    await expect(floorPlan(tab)).toBeVisible();
+    return (await stored(tab)).local['indoor.journeys'];
+  }
+  await openLink(page, { location: id, from: 'door', to: 'room' });
+  await expect(codeField(page)).toBeVisible();
+  await visitElsewhere();
+  await enterCode(page, code);
+  await button(page, 'Show route').click();
+  expect(await visitElsewhere()).toContain('"room"');
+  await expect(button(page, 'End')).toBeVisible();
+
+  await page.close();
+  await context.clock.setSystemTime(Date.now() + 8 * 24 * 60 * MINUTE);
+  expect(await visitElsewhere()).not.toContain('"room"');
+});
+
 test('no address gets round consent', async ({ page }) => {
   for (const path of ['/venues', `/unlock?venueId=${id}`, '/map', '/plan-route']) {
     await page.goto(path);

@@ -11,19 +11,24 @@ import { createDeviceStore, reportUnsaved } from './deviceStore';
 import { forgetJourney } from './journeyStore';
 import { clearRecentSpaces } from './recentSpacesStore';
 
+const deadlines = z.array(z.object({ locationId: z.string(), until: z.number() }));
+
 const schema = z.object({
   /** Names this device to the sign-in lock. Not the installId, which an analytics erase changes. */
   deviceId: randomIdField,
   /** Locations known to need a session, so that they lead to sign-in even with no connection. */
   restrictedIds: z.array(z.string()),
   /** The server counts failures; this only keeps the end of its lock in view after a restart. */
-  locks: z.array(z.object({ locationId: z.string(), until: z.number() })),
+  locks: deadlines,
+  /** When sessions expire. A browser tab sees only its own, but all share recent spaces and routes. */
+  expiries: deadlines,
 });
 
 export const useAccessStore = createDeviceStore<z.infer<typeof schema>>('access', schema, () => ({
   deviceId: randomId(),
   restrictedIds: [],
   locks: [],
+  expiries: [],
 }));
 
 interface Sessions {
@@ -93,17 +98,20 @@ export function endExpiredSessions(): void {
 
 /** Reads the sessions at launch, and clears up after those that ended while the app was closed. */
 export async function restoreSessions(): Promise<void> {
-  const { deviceId, restrictedIds } = useAccessStore.getState();
+  const { deviceId, restrictedIds, expiries } = useAccessStore.getState();
   const [sessions, copies] = await Promise.all([
     readSessions(deviceId).catch(() => null),
     listCopies(),
   ]);
   useSessionStore.setState({ sessions: sessions ?? [] });
   const copyIds = copies.filter(({ restricted }) => restricted).map(({ id }) => id);
+  const isAnotherTabs = (id: string): boolean =>
+    !copyIds.includes(id) &&
+    expiries.some(({ locationId, until }) => locationId === id && until > Date.now());
   for (const locationId of new Set([...restrictedIds, ...copyIds])) {
     // A keychain that cannot be read now may still hold the session: shut the copy, but keep it.
     if (!sessions) noteRestricted(locationId, true);
-    else if (!tokenFor(locationId)) loseAccess(locationId);
+    else if (!tokenFor(locationId) && !isAnotherTabs(locationId)) loseAccess(locationId);
   }
 }
 
@@ -118,6 +126,10 @@ export async function signIn(locationId: string, code: string): Promise<Refusal[
     ),
   }));
   if (!reply.ok) return reply.failure.error;
+  const expiry = { locationId, until: Date.parse(reply.value.expiresAt) };
+  useAccessStore.setState(({ expiries }) => ({
+    expiries: [...elsewhere(expiries, locationId), expiry],
+  }));
   setSession(locationId, reply.value);
   noteRestricted(locationId, true);
   return null;

@@ -62,6 +62,7 @@ export function createDeviceStore<T extends object>(
   name: string,
   schema: z.ZodMiniType<T>,
   initial: () => T,
+  { followsOtherTabs = true }: { followsOtherTabs?: boolean } = {},
 ): DeviceStore<T> {
   const key = PREFIX + name;
   const store = create<T>()(initial);
@@ -89,7 +90,7 @@ export function createDeviceStore<T extends object>(
   else void launchRead.then((rowOf) => adopt(rowOf(key)));
 
   // Each scanned code opens another browser tab, which must not undo what this one saves.
-  if (Platform.OS === 'web') {
+  if (Platform.OS === 'web' && followsOtherTabs) {
     window.addEventListener('storage', (change) => {
       if (change.key === key) adopt(change.newValue);
     });

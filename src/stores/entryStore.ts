@@ -18,9 +18,12 @@ const schema = z.object({
 });
 
 /** Where the visitor is heading, kept until the guard lets them in. */
-export const useEntryStore = createDeviceStore<z.infer<typeof schema>>('entry', schema, () => ({
-  link: null,
-}));
+export const useEntryStore = createDeviceStore<z.infer<typeof schema>>(
+  'entry',
+  schema,
+  () => ({ link: null }),
+  { followsOtherTabs: false },
+);
 
 export function setPendingLink(params: LinkParams | null): void {
   if (!params && !useEntryStore.getState().link) return;
