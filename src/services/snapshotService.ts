@@ -69,6 +69,10 @@ export function readNewsCopy(locationId: string): Promise<NewsCopy | null> {
   });
 }
 
+export function lacksNews(locationId: string): Promise<boolean> {
+  return onShelf(false, async () => (await shelf.readRecord(locationId))?.news === null);
+}
+
 /** False when it could not be kept; an earlier copy then stays as it was. */
 export function keepMap({ map, revision, updatedAt }: MapCopy): Promise<boolean> {
   return onShelf(false, async () => {

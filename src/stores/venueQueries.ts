@@ -54,11 +54,24 @@ function checkStatus(locationId: string): Promise<VenueStatus> {
 const unkept = new WeakSet<VenueMap>();
 const toldOfUnkeptNews = new Set<string>();
 
+async function ensureNewsKept(locationId: string): Promise<void> {
+  const copy = queries.getQueryData<copies.NewsCopy>(heldNews(locationId).queryKey);
+  if (!copy || (await copies.keepNews(locationId, copy))) return;
+  if (!toldOfUnkeptNews.has(locationId)) notify(translator.t('venues.newsNotKept'));
+  toldOfUnkeptNews.add(locationId);
+}
+
 /** Also brings back a copy that was evicted while its map stayed in memory. */
-async function ensureKept(copy: copies.MapCopy): Promise<void> {
-  if (unkept.has(copy.map) || (await copies.keepMap(copy))) return;
-  unkept.add(copy.map);
-  notify(translator.t('venues.mapNotKept'));
+async function ensureMapKept(copy: copies.MapCopy): Promise<void> {
+  if (unkept.has(copy.map)) return;
+  const { id } = copy.map.location;
+  if (!(await copies.keepMap(copy))) {
+    unkept.add(copy.map);
+    notify(translator.t('venues.mapNotKept'));
+  } else if (await copies.lacksNews(id)) {
+    // News that came first had no map to be kept beside.
+    await ensureNewsKept(id);
+  }
 }
 
 /** The pages of a download that failed stay in memory for a while, and the next try carries on. */
@@ -92,7 +105,7 @@ async function renewMap(locationId: string, signal: AbortSignal): Promise<null> 
 
   noteRestricted(locationId, current.map.location.restricted);
   hold(heldMap(locationId), current);
-  void ensureKept(current);
+  void ensureMapKept(current);
   return null;
 }
 
@@ -102,11 +115,7 @@ async function renewNews(locationId: string, signal: AbortSignal): Promise<LiveN
   if (signal.aborted) return null;
   const copy = { items, updatedAt: Date.now() };
   hold(heldNews(locationId), copy);
-  void copies.keepNews(locationId, copy).then((kept) => {
-    if (kept || toldOfUnkeptNews.has(locationId)) return;
-    toldOfUnkeptNews.add(locationId);
-    notify(translator.t('venues.newsNotKept'));
-  });
+  void ensureNewsKept(locationId);
   return ids;
 }
 

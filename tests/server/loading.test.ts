@@ -137,6 +137,15 @@ describe('a location that was loaded before', () => {
     expect(app.storage.keys('indoor.chunk.')).toHaveLength(chunks);
   });
 
+  test('keeps news that comes before the map that replaces an evicted copy', async () => {
+    await app.shown(id);
+    await app.removeCopy(id);
+    await publishCorridor({ room: 'New Library', nodes: 2001 }, id);
+    await app.contact(id);
+    const { news } = await (await app.restart()).shown(id);
+    expect(news).toMatchObject([{ title: 'New Library reopens' }]);
+  });
+
   test('loses its last news item on the next contact after it is withdrawn', async () => {
     await edit('news_items', id, { withdrawn: true });
     expect(await app.contact(id)).toBeNull();

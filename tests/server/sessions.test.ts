@@ -163,7 +163,9 @@ describe('once signed in', () => {
     await publishCorridor({ restricted: false }, id);
     await app.contact(id);
     waitEightDays();
-    expect((await (await app.restart()).shown(id)).map.spaces).toHaveLength(2);
+    const { map, news } = await (await app.restart()).shown(id);
+    expect(map.spaces).toHaveLength(2);
+    expect(news).toHaveLength(1);
   });
 
   test('a keychain that cannot be read shuts the location, and removes nothing', async () => {

@@ -68,10 +68,12 @@ export async function launch(storage = new LimitedStorage(), keychain = new Map(
       return failures.find(Boolean) ?? null;
     },
 
-    /** Waits for the writes that run behind the screens. */
+    /** Waits for the writes that run behind the screens. A map's may be followed by its news's. */
     async settle() {
-      await new Promise(setImmediate);
-      await app.listCopies();
+      for (let round = 0; round < 2; round++) {
+        await new Promise(setImmediate);
+        await app.listCopies();
+      }
       await new Promise(setImmediate);
     },
 
