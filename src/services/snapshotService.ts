@@ -8,8 +8,6 @@ import type { NewsItem, VenueListing, VenueMap } from '@/types/venue';
 
 import * as shelf from './snapshotShelf';
 
-/** Under half of a browser's 5 MB, because a copy and its replacement lie side by side. */
-const MAX_COPY_LENGTH = 2_400_000;
 const NEWS_PER_SLICE = 50;
 
 export interface MapCopy {
@@ -83,7 +81,7 @@ export function keepMap({ map, revision, updatedAt }: MapCopy): Promise<boolean>
       return true;
     }
     const text = await squeeze(packMap(map));
-    if (text.length > MAX_COPY_LENGTH) return false;
+    if (!shelf.couldFit(text, earlier)) return false;
     return replacing(async () =>
       shelf.writeRecord({
         formatVersion: 1,
@@ -105,11 +103,11 @@ export function keepNews(locationId: string, { items, updatedAt }: NewsCopy): Pr
     if (!record) return true;
     const { listing, news } = record;
     const text = await squeeze(runsOf(items, NEWS_PER_SLICE));
-    if (text.length > MAX_COPY_LENGTH) return false;
     if (news && (await shelf.readPart(listing, news)) === text) {
       await shelf.writeRecord({ ...record, news: { ...news, updatedAt } });
       return true;
     }
+    if (!shelf.couldFit(text, record)) return false;
     return replacing(async () =>
       shelf.writeRecord({ ...record, news: await shelf.writePart(listing, text, updatedAt) }),
     );

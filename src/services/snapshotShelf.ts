@@ -18,6 +18,8 @@ const CHUNK = 'indoor.chunk.';
 /** Far below the 2 MB that Android can read from one row. */
 const CHUNK_LENGTH = 256 * 1024;
 const MAX_CHUNKS = 100;
+/** A browser's 5 MB, less room for settings and saved news. */
+const SHELF_LENGTH = 4_900_000;
 
 /** On phones these are one and the same. */
 const STORAGES = [...new Set([restrictedStorage, AsyncStorage])];
@@ -25,6 +27,7 @@ const STORAGES = [...new Set([restrictedStorage, AsyncStorage])];
 const partSchema = z.object({
   name: z.string(),
   chunks: z.int().check(z.maximum(MAX_CHUNKS)),
+  length: z.int(),
   /** Finds damage before any line is inflated. fflate does not check gzip's own. */
   checksum: z.int(),
   /** When the server last confirmed it. */
@@ -94,6 +97,11 @@ export async function removeRecord(locationId: string): Promise<void> {
   await sweep();
 }
 
+/** False when giving up every other location would not make room beside what `earlier` holds. */
+export function couldFit(text: string, earlier: CopyRecord | null): boolean {
+  return text.length + (earlier?.map.length ?? 0) + (earlier?.news?.length ?? 0) <= SHELF_LENGTH;
+}
+
 /** While `storage` is full, gives up the least recently used location other than `sparedId`. */
 export async function writeMakingRoom(
   storage: TextStorage,
@@ -129,7 +137,13 @@ export async function writePart(
   updatedAt: number,
 ): Promise<Part> {
   const chunks = runsOf(text, CHUNK_LENGTH);
-  const part = { name: randomId(), chunks: chunks.length, checksum: checksum(text), updatedAt };
+  const part = {
+    name: randomId(),
+    chunks: chunks.length,
+    length: text.length,
+    checksum: checksum(text),
+    updatedAt,
+  };
   for (const [index, key] of chunkKeys(part).entries()) {
     await writeMakingRoom(storageFor(listing), key, chunks[index]!, listing.id);
   }

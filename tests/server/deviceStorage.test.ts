@@ -44,6 +44,17 @@ describe('offline copies', () => {
     expect(await keptIds(app)).toEqual(['small']);
   });
 
+  test('a copy may fill the store, and a replacement that cannot lie beside it evicts nothing', async () => {
+    const app = await launch();
+    await keep(app, heavyVenue('small', 0.1));
+    expect(await keep(app, heavyVenue('large', 4.5), 'first')).toBe(true);
+    expect(await keep(app, heavyVenue('large', 1), 'second')).toBe(false);
+    const items = heavyVenue('large', 1).spaces;
+    expect(await app.keepNews('large', { items, updatedAt: Date.now() })).toBe(false);
+    expect(await keptIds(app)).toEqual(['large', 'small']);
+    expect((await app.readMapCopy('large')).revision).toBe('first');
+  });
+
   test('copies give way to saved news, and come back when there is room', async () => {
     const app = await launch();
     await app.contact('sample-campus');
