@@ -17,6 +17,7 @@ return feature ->> 'type' = 'Feature'
   and feature #>> '{properties,kind}'
     in ('outline', 'room', 'corridor', 'stairs', 'lift', 'escalator', 'ramp', 'obstacle')
   and coalesce(jsonb_typeof(feature #> '{properties,spaceId}'), 'null') in ('string', 'null')
+  and coalesce(char_length(feature #>> '{properties,spaceId}'), 0) <= 200
   and case feature #>> '{geometry,type}'
     when 'Polygon' then private.is_polygon(feature #> '{geometry,coordinates}')
     when 'MultiPolygon' then feature -> 'geometry' ? 'coordinates' and true = all (

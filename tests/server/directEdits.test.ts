@@ -39,6 +39,12 @@ test.each([
   ['news with an endless date', 'news_items', 'news0', { published_at: '-infinity' }],
   ['a layer that is no collection', 'map_layers', 'f0', { geojson: room }],
   ['a shape with no kind', 'map_layers', 'f0', layerOf({ properties: {} })],
+  [
+    'a shape with too long a space id',
+    'map_layers',
+    'f0',
+    layerOf(rectangle('room', 0, 0, 4, 4, 'x'.repeat(201))),
+  ],
   ['a line', 'map_layers', 'f0', shaped('LineString', ring)],
   ['a polygon with no rings', 'map_layers', 'f0', shaped('Polygon', [])],
   ['a polygon with no coordinates', 'map_layers', 'f0', shaped('Polygon')],
