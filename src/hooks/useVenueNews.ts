@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 
 import { hasServer } from '@/lib/backend';
+import { failureKind, type FailureKind } from '@/lib/failures';
 import { heldNews, liveNews, refreshVenue } from '@/stores/venueQueries';
 import type { NewsItem } from '@/types/venue';
 
@@ -11,8 +12,8 @@ const NO_NEWS: NewsItem[] = [];
 
 export interface VenueNews {
   items: NewsItem[];
-  /** The last request failed; `items` is the offline copy, if there is one. */
-  failed: boolean;
+  /** Why the last request failed. `items` is then the offline copy, if there is one. */
+  failure: FailureKind | null;
   /** A call of `refresh` is under way. */
   refreshing: boolean;
   refresh: () => void;
@@ -28,13 +29,13 @@ export interface VenueNews {
 export function useVenueNews(): VenueNews {
   const locationId = useVenueMap().location.id;
   const { data: copy } = useQuery(heldNews(locationId));
-  const { data: ids, isError: failed } = useQuery({ ...liveNews(locationId), enabled: false });
+  const { data: ids, error } = useQuery({ ...liveNews(locationId), enabled: false });
   const [refreshing, setRefreshing] = useState(false);
-  const confirmedIds = failed ? null : ids;
+  const confirmedIds = error ? null : ids;
 
   return {
     items: copy?.items ?? NO_NEWS,
-    failed,
+    failure: error && failureKind(error),
     refreshing,
     refresh: useCallback(() => {
       setRefreshing(true);

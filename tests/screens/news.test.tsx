@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { Failure } from '@/lib/failures';
 import { emitNotice } from '@/services/push/localPushChannel';
 import * as sample from '@/services/venueSample';
 import { useNoticeStore } from '@/stores/noticeStore';
@@ -147,4 +148,12 @@ test('an item that is listed but malformed is not called withdrawn', async () =>
   jest.spyOn(sample, 'sampleNews').mockReturnValueOnce({ items: [], ids: new Set(['drill']) });
   await renderApp('/article?newsId=drill');
   expect(await screen.findByText('This item cannot be shown')).toBeOnTheScreen();
+});
+
+test('news past the limit is not blamed on the connection', async () => {
+  jest.spyOn(sample, 'sampleNews').mockImplementationOnce(() => {
+    throw new Failure('tooLarge');
+  });
+  await renderApp('/news');
+  expect(await screen.findByText(/more data here than this app can open/)).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ export function NewsAbsent({ news, cause }: NewsAbsentProps): ReactElement {
       />
     );
   }
-  if (!news.failed || news.refreshing) {
+  if (!news.failure || news.refreshing) {
     return (
       <ActivityIndicator
         aria-label={t('common.loading')}
@@ -39,7 +39,9 @@ export function NewsAbsent({ news, cause }: NewsAbsentProps): ReactElement {
     <BlankSlate
       icon={CloudOff}
       title={t('content.news.failed')}
-      body={t('content.news.failedBody')}
+      body={t(
+        news.failure === 'tooLarge' ? 'venues.failure.tooLarge.body' : 'content.news.failedBody',
+      )}
     >
       <ActionButton label={t('common.retry')} onPress={() => void news.refresh()} />
     </BlankSlate>
