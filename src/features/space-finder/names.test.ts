@@ -25,6 +25,20 @@ describe('names', () => {
     for (const query of queries) expect([query, namesFound(map, query)[0]]).toEqual([query, name]);
   });
 
+  test.each([
+    ['女子トイレ', ['女子トイレ']],
+    ['女トイレ', ['女子トイレ']],
+    ['来客用トイレ', ['トイレ（来客用）']],
+    ['東口改札', ['東口改札']],
+    ['南口改札', []],
+    ['女洗手间', ['女洗手间']],
+    ['みどり窓口', ['みどりの窓口']],
+  ])('%s lists only %j: ideographs are words, not letters', (query, names) => {
+    const all =
+      '女子トイレ 男子トイレ トイレ（来客用） 東口改札 西口改札 女洗手间 男洗手间 みどりの窓口';
+    expect(namesFound(venueOf(all.split(' ')), query)).toEqual(names);
+  });
+
   test('an alias beats the start of a name', () => {
     const map = venueOf(['Sackler Room', { name: 'Student Advice Centre', aliases: ['SAC'] }]);
     expect(namesFound(map, 'sac')).toEqual(['Student Advice Centre', 'Sackler Room']);

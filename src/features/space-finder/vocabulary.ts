@@ -2,7 +2,7 @@ import { firstWhere } from '@/features/venue-index/firstWhere';
 
 import { COST } from './costs';
 import { isWithinSlips, letterBits, slipsForgiven } from './slips';
-import { isNumber, isUnspaced, singular, type Word } from './words';
+import { isIdeographs, isNumber, isUnspaced, singular, type Word } from './words';
 
 /** The words that a typed word may mean, each with its cost. */
 export type Matches<T> = Map<T, number>;
@@ -132,6 +132,8 @@ function offer<T>(matches: Matches<T>, term: T, cost: number): void {
 
 function slipCost(word: Word, term: Word, mostSlips: number, unknown: boolean): number | null {
   const typed = word.spelling;
+  // One ideograph is all that tells east from west, or women from men.
+  if (isIdeographs(typed)) return null;
   const forgiven = Math.min(mostSlips, slipsForgiven(Math.max(typed.length, term.spelling.length)));
   const plural = word.key !== typed || term.key !== term.spelling;
   for (let slips = 1; slips <= forgiven; slips++) {

@@ -1,16 +1,17 @@
 import { fold } from './fold';
 
-/** Thai, Lao, Burmese, Khmer, Korean, Japanese and Chinese, where words are run together. */
-const UNSPACED =
-  '\\u0e00-\\u11ff\\u1780-\\u17ff\\u3005-\\u3007\\u3041-\\u30fa\\u30fc-\\u9fff\\ud840-\\ud8bf';
+/** Words are run together in Chinese characters, and in Thai, Lao, Burmese, Khmer, Korean and kana. */
+const IDEOGRAPHS = '\\u3005-\\u3007\\u3400-\\u9fff\\ud840-\\ud8bf';
+const UNSPACED = '\\u0e00-\\u11ff\\u1780-\\u17ff\\u3041-\\u30fa\\u30fc-\\u33ff';
 const SPACED = 'a-z\\u00df-\\u00f6\\u00f8-\\u060b\\u0620-\\u0dff\\u1200-\\u177f\\u1800-\\u1fff';
 
-/** A run of letters, a number with its inner punctuation ("1.04"), or the minus of "Level -1". */
+/** A run of one script, a number with its inner punctuation ("1.04"), or the minus of "Level -1". */
 const WORD = new RegExp(
-  `[${SPACED}]+|\\d+(?:[-.,:/_\\u2010-\\u2015]\\d+)*|[${UNSPACED}]+|(?:^| )-(?=\\d)`,
+  `[${SPACED}]+|\\d+(?:[-.,:/_\\u2010-\\u2015]\\d+)*|[${IDEOGRAPHS}]+|[${UNSPACED}]+|(?:^| )-(?=\\d)`,
   'g',
 );
-const STARTS_UNSPACED = new RegExp(`^[${UNSPACED}]`);
+const STARTS_UNSPACED = new RegExp(`^[${IDEOGRAPHS}${UNSPACED}]`);
+const STARTS_WITH_IDEOGRAPH = new RegExp(`^[${IDEOGRAPHS}]`);
 const DIGITS = /\d+/g;
 const NOT_DIGIT = /\D/;
 const NOT_LATIN = /[^a-z]/;
@@ -37,6 +38,10 @@ export function isNumber(word: string): boolean {
 
 export function isUnspaced(word: string): boolean {
   return word >= '\u0e00' && STARTS_UNSPACED.test(word);
+}
+
+export function isIdeographs(word: string): boolean {
+  return word >= '\u3005' && STARTS_WITH_IDEOGRAPH.test(word);
 }
 
 export function mayBeNumeral(word: string): boolean {
