@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { idsFound, venueOf } from '../../../tests/support/finding';
+import { idsFound, namesFound, venueOf } from '../../../tests/support/finding';
 
 const coded = (...codes) => venueOf(codes.map((code) => ({ id: code, name: 'Office', code })));
 
@@ -45,6 +45,18 @@ describe('door codes', () => {
     ['214', '3 214'],
   ])('%s puts %s first among codes with groups of digits', (query, code) => {
     expect(idsFound(coded('A1.04', 'A4.01', 'A14', '3 214'), query)[0]).toBe(code);
+  });
+
+  test.each([
+    ['k216', []],
+    ['K 216', []],
+    ['101a', ['Store']],
+    ['g12', ['Gate 12']],
+    ['216 k', ['Kitchen']],
+  ])('%s lists %j: a letter that doors use does not start a name', (query, names) => {
+    const doors = { 'K-214': 'Office', 'J-216': 'Kitchen', 101: 'Auditorium', '101a': 'Store' };
+    const spaces = Object.entries(doors).map(([code, name]) => ({ name, code }));
+    expect(namesFound(venueOf([...spaces, 'Gate 12']), query)).toEqual(names);
   });
 
   test('groups of digits keep their order', () => {

@@ -2,7 +2,7 @@ import { COST } from './costs';
 import type { EverydayWord, Lexicon } from './lexicon';
 import type { SpaceIndex, SpaceList, Term } from './spaceIndex';
 import type { Matches } from './vocabulary';
-import { isNumber, isUnspaced, readWord, type Word } from './words';
+import { isLoneLetter, isNumber, readWord, type Word } from './words';
 
 /** The spaces that meet a condition, cheapest first. A space may come more than once. */
 export type Finds = { cost: number; lists: SpaceList[] }[];
@@ -29,16 +29,14 @@ export function readTypedWord(
   text: string,
   index: SpaceIndex,
   lexicon: Lexicon,
-  isLast = true,
+  isFinished = false,
 ): TypedWord {
   const word = readWord(text);
-  // People cut words short but not numbers: the "2" of "2f" is not the start of 213.
-  const isFinished = !isLast && isNumber(text);
   const terms = index.vocabulary.direct(word, isFinished);
   const isLocal = terms.size > 0;
   const costOfLacking = lexicon.optional.get(text);
   // The letter of "k214" must not stand for every category with a word that starts so.
-  const isLetter = text.length === 1 && !isNumber(text) && !isUnspaced(text);
+  const isLetter = isLoneLetter(text);
   const everyday = isLetter ? null : everydayMeanings(word, lexicon);
   const unknown =
     !isLocal && lexicon.everyday.exact(word).size === 0 && costOfLacking === undefined;

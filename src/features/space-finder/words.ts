@@ -44,6 +44,10 @@ export function isIdeographs(word: string): boolean {
   return word >= '\u3005' && STARTS_WITH_IDEOGRAPH.test(word);
 }
 
+export function isLoneLetter(word: string): boolean {
+  return word.length === 1 && !isNumber(word) && !isUnspaced(word);
+}
+
 export function mayBeNumeral(word: string): boolean {
   return word === 'i' || word === 'v' || word === 'x';
 }
