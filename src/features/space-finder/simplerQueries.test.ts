@@ -25,6 +25,16 @@ describe('words that no space holds', () => {
     for (const query of queries) expect([query, namesFound(map, query)]).toEqual([query, [name]]);
   });
 
+  test("the location's usual word for a room is spare, but the letters of its codes are not", () => {
+    const rooms = Array.from({ length: 20 }, (_, at) => ({
+      name: `Кабинет ${100 + at}`,
+      code: `CHEM-${100 + at}`,
+    }));
+    const campus = venueOf([...rooms, { name: 'Лекторий 237', code: 'PHYS-237' }]);
+    expect(namesFound(campus, 'кабинет 237')).toEqual(['Лекторий 237']);
+    expect(namesFound(campus, 'chem 237')).toEqual([]);
+  });
+
   test.each([
     ['raum 214', 'a number'],
     ['eng 213', 'the letters of a code'],

@@ -10,6 +10,7 @@ import { isNumber, wordsOf } from './words';
 /** Shorter numbers count things ("Annex 2"), and shorter words may be the letters of a code. */
 const SHORTEST_DOOR_NUMBER = 3;
 const SHORTEST_NOUN = 3;
+const FEWEST_WITH_A_COMMON_NOUN = 20;
 
 const labelWords = perVenue((map) =>
   Array.from(new Set(map.floors.map((floor) => floor.label))).flatMap(wordsOf),
@@ -33,14 +34,21 @@ function vagueWords({ words, lexicon }: Query): TypedWord[] {
   return words.some(isEnough) ? vague : [];
 }
 
-/** The "raum" of "raum 214": the location has no such word, and the door is enough. */
+/** The location's own word for a room, in any language: many names hold it, and it is no code. */
+function isCommonNoun({ index }: Query, { word, namesCategory }: TypedWord): boolean {
+  const term = index.vocabulary.byText.get(word.text);
+  if (!term || namesCategory || term.spaces.length < FEWEST_WITH_A_COMMON_NOUN) return false;
+  return !index.codes[term.spaces[0]!]?.terms.includes(term);
+}
+
+/** The "raum" of "raum 214": it singles nothing out, and the door is enough. */
 function wordsBesideDoor(query: Query): TypedWord[] {
   if (!query.words.some(isDoor)) return [];
   return query.words.filter(
     (typed) =>
       !isNumber(typed.word.key) &&
       typed.word.text.length >= SHORTEST_NOUN &&
-      !isWholeWord(query, typed) &&
+      (!isWholeWord(query, typed) || isCommonNoun(query, typed)) &&
       buildingPhrases([typed]).length === 0,
   );
 }
