@@ -100,6 +100,8 @@ export function matchPlace(
   categoryId: string | null,
 ): Hits | null {
   if (!reading.floorIds && !reading.buildingIds) return null;
+  // "seat" is a slip away from the start of "Station", which is too little to list a building on.
+  if (reading.cost >= COST.slip + COST.prefix) return null;
   if (reading.words.some((word) => word.costOfLacking !== COST.missingFiller)) return null;
   const hits = intersect(map, bounds(map, reading, categoryId), reading.cost + COST.notWhole);
   hits?.spaces.forEach((space) => {

@@ -45,7 +45,9 @@ export function readQuery(map: VenueMap, text: string, t: TFunction): Query {
     return inCode && index.vocabulary.exact(readWord(word)).size > 0;
   }
 
-  const words = texts.map((word, at) => readTypedWord(word, index, lexicon, isFinished(word, at)));
+  const words = texts.map((word, at) =>
+    readTypedWord(word, index, lexicon, isFinished(word, at), texts.length === 1),
+  );
   if (words.length > 1 && !hasNumber(words)) {
     for (const typed of words.slice(0, -1)) {
       if (lexicon.fillerLetters.has(typed.word.spelling)) typed.costOfLacking = COST.missingFiller;

@@ -4,6 +4,7 @@ import { floorPhrase, type PlacePhrase } from './floorPhrase';
 import type { Query } from './query';
 import { isWholeWord, joined, split } from './respacing';
 import type { TypedWord } from './typedWord';
+import { isLoneLetter } from './words';
 
 /** One way to understand a query: words to find in a space, and where that space must be. */
 export interface Reading {
@@ -38,9 +39,12 @@ export function readingsOf(query: Query, typed = query.words): Reading[] {
 
   function addBuildings(words: TypedWord[], cost: number, floorIds: Ids): void {
     addSpacings(words, cost, floorIds, null);
-    buildingPhrases(words, query.beingTyped).forEach((phrase) =>
-      addSpacings(without(words, phrase), cost + phrase.cost + COST.reread, floorIds, phrase.ids),
-    );
+    buildingPhrases(words, query.beingTyped).forEach((phrase) => {
+      // The "b" of "theatre b" is not a half-typed "Building" that every building has.
+      const isLetter = isLoneLetter(words[phrase.start]!.word.text) && phrase.cost !== COST.exact;
+      if (isLetter && phrase.ids.size === query.map.buildings.length) return;
+      addSpacings(without(words, phrase), cost + phrase.cost + COST.reread, floorIds, phrase.ids);
+    });
   }
 
   addBuildings(typed, 0, null);

@@ -59,6 +59,23 @@ describe('everyday words', () => {
     expect(namesFound(venueOf(spaces), query)[0]).toBe('Toilets');
   });
 
+  test.each([
+    ...['east', 'pool', 'menu', 'rent', 'wine', 'sev', 'seat'].map((query) => [query, []]),
+    ['roof', ['Roof Terrace']],
+    ['oak roof', ['Oak Room']],
+    ['theatre b', ['Theatre B']],
+    ['cfae', ['Deli']],
+  ])('%s lists only %j, with no guess built on a guess', (query, names) => {
+    const spaces = [
+      { name: 'Deli', code: '007', categoryId: 'food' },
+      { name: 'WC', code: '009', categoryId: 'restrooms' },
+      { name: 'Gatehouse', categoryId: 'security' },
+      ...['Roof Terrace', 'Oak Room', 'Theatre A', 'Theatre B'],
+    ];
+    const buildings = [{ id: 'b', name: 'Station Building' }];
+    expect(namesFound(venueOf(spaces, { buildings }), query)).toEqual(names);
+  });
+
   test('a chip lists its category, and combines with text', () => {
     expect(namesFound(map, '', { categoryId: 'restrooms' })).toEqual(['WC East', 'WC West']);
     expect(namesFound(map, 'west', { categoryId: 'restrooms' })).toEqual(['WC West']);

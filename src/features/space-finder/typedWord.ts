@@ -25,11 +25,25 @@ function everydayMeanings(word: Word, { everyday }: Lexicon): Matches<EverydayWo
   return exact.size > 0 || isNumber(word.text) ? exact : everyday.direct(word);
 }
 
+/** A word this short is a slip away from too many others. */
+const SHORT_WORD = 4;
+
+/** A wrong guess lists a whole category, so "east" is not "eat", nor "pool" the start of "police". */
+function addEverydaySlips(meanings: Matches<EverydayWord>, word: Word, lexicon: Lexicon): void {
+  const isShort = word.text.length <= SHORT_WORD;
+  lexicon.everyday.addLoose(meanings, word, !isShort);
+  if (!isShort) return;
+  meanings.forEach((_, meant) => {
+    if (meant.text.length < SHORT_WORD || meant.text[0] !== word.text[0]) meanings.delete(meant);
+  });
+}
+
 export function readTypedWord(
   text: string,
   index: SpaceIndex,
   lexicon: Lexicon,
   isFinished = false,
+  isAlone = false,
 ): TypedWord {
   const word = readWord(text);
   const terms = index.vocabulary.direct(word, isFinished);
@@ -41,7 +55,13 @@ export function readTypedWord(
   const unknown =
     !isLocal && lexicon.everyday.exact(word).size === 0 && costOfLacking === undefined;
   index.vocabulary.addLoose(terms, word, unknown);
-  if (everyday?.size === 0 && unknown) lexicon.everyday.addLoose(everyday, word, true);
+  if (isAlone && isLocal && text.length >= SHORT_WORD) {
+    // "roof" does not list every Room, though "oak roof" finds one.
+    terms.forEach((cost, term) => {
+      if (cost >= COST.slip && lexicon.optional.has(term.key)) terms.delete(term);
+    });
+  }
+  if (everyday?.size === 0 && unknown) addEverydaySlips(everyday, word, lexicon);
 
   const finds: Finds = [];
   let namesCategory = false;
@@ -59,7 +79,11 @@ export function readTypedWord(
   }
 
   everyday?.forEach((cost, { synonyms, categories, meansAccessible }) => {
-    synonyms.forEach((synonym) => index.vocabulary.addSame(terms, synonym, cost + COST.synonym));
+    synonyms.forEach((synonym) => {
+      // Only "seven" is 7: not "se", and not "sever".
+      if (cost !== COST.exact && isNumber(synonym.text)) return;
+      index.vocabulary.addSame(terms, synonym, cost + COST.synonym);
+    });
     categories.forEach((named) =>
       addCategory(index.byCategoryKey.get(named.key), cost + named.cost),
     );
