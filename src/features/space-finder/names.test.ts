@@ -14,7 +14,8 @@ describe('names', () => {
     ['Lockers', ['locker', 'i need a locker']],
     ['Post Box', ['boxes', 'postbox']],
     ['Makerspace', ['maker space']],
-    ['Hauptbibliothek', ['bibliothek', 'biblio']],
+    ['Hauptbibliothek', ['bibliothek', 'biblio', 'bibliotek', 'bilbiothek', 'bibliotheek']],
+    ["Salle d'attente", ['attente', 'atten', 'salle att']],
     ['女子トイレ', ['トイレ', 'ﾄｲﾚ', 'といれ', '女', 'トイレ 女子']],
     ['Bエレベータ', ['ｴﾚﾍﾞｰﾀ', 'エレベーター']],
     ['여자화장실', ['화장실']],
@@ -37,6 +38,11 @@ describe('names', () => {
     const all =
       '女子トイレ 男子トイレ トイレ（来客用） 東口改札 西口改札 女洗手间 男洗手间 みどりの窓口';
     expect(namesFound(venueOf(all.split(' ')), query)).toEqual(names);
+  });
+
+  test.each(["dean's", 'deans'])('%s puts the name with that ending first', (query) => {
+    const map = venueOf(['Dean Hall', "Dean's Office"]);
+    expect(namesFound(map, query)).toEqual(["Dean's Office", 'Dean Hall']);
   });
 
   test('an alias beats the start of a name', () => {

@@ -89,8 +89,10 @@ export function readTypedWord(
     );
     if (meansAccessible) add(index.accessible, costOfLacking ? cost : cost + COST.synonym);
   });
-  terms.forEach((cost, { spaces, categories }) => {
-    add(spaces, cost);
+  // "dean's" means the Dean's Office before Dean Hall, but any Toilet will do for "toilets".
+  const stem = !namesCategory && text === `${word.key}s` ? word.key : null;
+  terms.forEach((cost, { text: held, spaces, categories }) => {
+    add(spaces, held === stem ? cost + COST.respelt : cost);
     if (categories && !isLetter)
       categories.forEach((list) => addCategory(list, cost + COST.synonym));
   });

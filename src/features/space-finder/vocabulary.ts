@@ -9,6 +9,9 @@ export type Matches<T> = Map<T, number>;
 
 /** Shorter pieces would find "men" in "women" and "art" in "department". */
 const SHORTEST_PART = 3;
+const SHORTEST_PART_WITH_A_SLIP = 7;
+/** "L'Atelier" and "d'attente", once folding has taken the apostrophe. */
+const ELIDED = /^[ld][aehiou].{4}/;
 
 function file<T>(lists: Map<string, T[]>, key: string, term: T): void {
   const list = lists.get(key);
@@ -19,7 +22,7 @@ function file<T>(lists: Map<string, T[]>, key: string, term: T): void {
 function isPartOf(typed: string, spelling: string): boolean {
   const at = spelling.lastIndexOf(typed);
   if (at < 1) return false;
-  if (isUnspaced(typed)) return true;
+  if (isUnspaced(typed) || (at === 1 && ELIDED.test(spelling))) return true;
   return at >= SHORTEST_PART && (typed.length > SHORTEST_PART || spelling.endsWith(typed));
 }
 
@@ -144,5 +147,12 @@ function slipCost(word: Word, term: Word, mostSlips: number, unknown: boolean): 
       return slips * COST.slip + COST.prefix;
     }
   }
-  return null;
+  return unknown && endsWithinASlip(typed, term.spelling) ? COST.slip + COST.part : null;
+}
+
+/** The "bibliotek" of "Hauptbibliothek". */
+function endsWithinASlip(typed: string, spelling: string): boolean {
+  const at = spelling.length - typed.length;
+  if (typed.length < SHORTEST_PART_WITH_A_SLIP || at < SHORTEST_PART) return false;
+  return [at - 1, at, at + 1].some((from) => isWithinSlips(typed, spelling, 1, false, 0, from));
 }
