@@ -1,11 +1,11 @@
 import { groupBy } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
-import type { VenueMap } from '@/types/venue';
+import type { Floor, VenueMap } from '@/types/venue';
 
 import type { Lexicon } from './lexicon';
 import { isWithinSlips, slipsForgiven } from './slips';
 import type { TypedWord } from './typedWord';
-import { isNumber, MINUS, readWord, wordsOf, type Word } from './words';
+import { isLoneLetter, isNumber, MINUS, readWord, wordsOf, type Word } from './words';
 
 /** The words of a query, from `start` up to `end`, that name floors or buildings. */
 export interface PlacePhrase {
@@ -27,6 +27,12 @@ const keyOf = (word: Word, lexicon: Lexicon): string =>
 
 function readFloorNames(map: VenueMap, lexicon: Lexicon): Map<string | undefined, FloorName[]> {
   const names = new Map<string, FloorName>();
+  function addName(keys: string[], floors: Floor[]): FloorName {
+    const name = names.get(keys.join(' ')) ?? { keys, needsFloorWord: true, ids: new Set() };
+    floors.forEach((floor) => name.ids.add(floor.id));
+    names.set(keys.join(' '), name);
+    return name;
+  }
   groupBy(map.floors, (floor) => floor.label).forEach((floors, label) => {
     const words = wordsOf(label);
     const own = words.filter(
@@ -36,14 +42,21 @@ function readFloorNames(map: VenueMap, lexicon: Lexicon): Map<string | undefined
     const keys = (own.length > 0 ? own : words.slice(-1)).map((word) =>
       keyOf(readWord(word), lexicon),
     );
-    const name = names.get(keys.join(' ')) ?? { keys, needsFloorWord: true, ids: new Set() };
+    const name = addName(keys, floors);
     if (keys.length === words.length) name.needsFloorWord = lexicon.floorNumbers.has(words[0]!);
-    floors.forEach((floor) => name.ids.add(floor.id));
-    names.set(keys.join(' '), name);
+    // "Étage 2" is also "2 étage" and "level 2", and "B2" is also "basement 2" and "level -2".
+    const [number, other] = own.filter(isNumber).map((word) => readWord(word).key);
+    if (keys.length !== 2 || !number || other) return;
+    if (floors[0]!.level < 0) {
+      [lexicon.basement, MINUS].forEach((below) => addName([below, number], floors));
+    } else if (!own.some(isLoneLetter)) {
+      addName([number], floors);
+      addName([keys[1]!, keys[0]!], floors).needsFloorWord = false;
+    }
   });
   function nameByLevel(key: string, fits: (level: number) => boolean): void {
-    const ids = new Set(map.floors.filter(({ level }) => fits(level)).map(({ id }) => id));
-    if (!names.has(key)) names.set(key, { keys: [key], needsFloorWord: true, ids });
+    const floors = map.floors.filter(({ level }) => fits(level));
+    if (!names.has(key)) addName([key], floors);
   }
   nameByLevel('0', (level) => level === 0);
   nameByLevel(lexicon.basement, (level) => level < 0);
@@ -63,10 +76,27 @@ function isFloorWord(typed: TypedWord | undefined, lexicon: Lexicon): boolean {
   return Array.from(lexicon.floorWords).some((word) => isWithinSlips(text, word, slips, true));
 }
 
-/** "toilet 2" needs no word for "floor". */
+/** The first word of a floor's name, for "mezz" or "grond". A word that finds a space stays itself. */
+function guessedKey(
+  { word, finds }: TypedWord,
+  byFirstKey: Map<string | undefined, FloorName[]>,
+  { floorNumbers }: Lexicon,
+): string | undefined {
+  const { text } = word;
+  if (finds.length > 0 || text.length < 4 || isNumber(text)) return undefined;
+  const slips = slipsForgiven(text.length - 1);
+  const meant = [...byFirstKey.keys(), ...floorNumbers.keys()].find(
+    (name) => name?.[0] === text[0] && isWithinSlips(text, name!, slips, true),
+  );
+  return meant && (floorNumbers.get(meant) ?? meant);
+}
+
+/** "toilet 2" needs no word for "floor", unlike "toilet 02" and "cafe two". */
 function followsService(typed: TypedWord[], at: number): boolean {
   const before = typed[at - 1];
-  return Boolean(before?.namesCategory && !before.costOfLacking) && typed[at]!.word.text[0] !== '0';
+  return (
+    Boolean(before?.namesCategory && !before.costOfLacking) && /^[-1-9]/.test(typed[at]!.word.text)
+  );
 }
 
 /** The "nd" of "2nd", or the "n" of "toilet 2n". */
@@ -89,12 +119,15 @@ export function floorPhrase(
   const byFirstKey = known.get(lexicon)!;
 
   let best: PlacePhrase | null = null;
-  typed.forEach(({ word }, at) =>
-    byFirstKey.get(keyOf(word, lexicon))?.forEach(({ keys, needsFloorWord, ids }) => {
+  typed.forEach(({ word }, at) => {
+    const key = keyOf(word, lexicon);
+    const firstKey = byFirstKey.has(key) ? key : guessedKey(typed[at]!, byFirstKey, lexicon);
+    if (firstKey === undefined) return;
+    byFirstKey.get(firstKey)?.forEach(({ keys, needsFloorWord, ids }) => {
       let start = at;
       let end = at + keys.length;
       if (end > typed.length) return;
-      if (!keys.every((key, offset) => key === keyOf(typed[at + offset]!.word, lexicon))) return;
+      if (keys.some((next, on) => on > 0 && next !== keyOf(typed[at + on]!.word, lexicon))) return;
       if (isOrdinalEnding(typed, end, lexicon)) end++;
       const led = isFloorWord(typed[start - 1], lexicon);
       if (led) start--;
@@ -105,7 +138,7 @@ export function floorPhrase(
       if (needsFloorWord && unclear && end - start === keys.length && !followsService(typed, at))
         return;
       if (!best || end - start >= best.end - best.start) best = { start, end, ids };
-    }),
-  );
+    });
+  });
   return best;
 }

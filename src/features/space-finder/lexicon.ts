@@ -20,7 +20,7 @@ export interface Lexicon {
   near: Set<string>;
   floorWords: Set<string>;
   basement: string;
-  /** "second" gives "2". */
+  /** "second" and "two" give "2". */
   floorNumbers: Map<string, string>;
   ordinalEndings: Set<string>;
   /** Fillers, vague words and the words for floors. */
@@ -68,7 +68,11 @@ function readLexicon(t: TFunction): Lexicon {
     near: new Set(wordsOf(lists.near)),
     floorWords: new Set(wordsOf(lists.floor)),
     basement: lists.basement,
-    floorNumbers: new Map(wordsOf(lists.floorNames).map((name, level) => [name, String(level)])),
+    floorNumbers: new Map(
+      [lists.floorNames, lists.floorCounts].flatMap((list) =>
+        wordsOf(list).map((name, level) => [name, String(level)] as const),
+      ),
+    ),
     ordinalEndings: new Set(wordsOf(lists.ordinalEndings)),
     connecting: [
       lists.floor,

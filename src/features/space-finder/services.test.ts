@@ -20,6 +20,10 @@ describe('everyday words', () => {
       ['Mensa Nord'],
     ],
     [
+      ['food court', 'somewhere to eat', "where's the cafe", 'take me to the canteen'],
+      ['Mensa Nord'],
+    ],
+    [
       ['toilet', 'bath room', 'loo', 'toil', 'tiolets', 'w.c.', 'nearest bathroom', 'gents'],
       ['WC East', 'WC West'],
     ],
@@ -34,12 +38,16 @@ describe('everyday words', () => {
     for (const query of queries) expect([query, namesFound(map, query)]).toEqual([query, names]);
   });
 
-  test.each(['accessible toilet', 'disabled loo', 'wc wheelchair', 'acessible toilet'])(
-    '%s puts the accessible one first',
-    (query) => {
-      expect(namesFound(map, query, { shownFloorId: 'f0' })[0]).toBe('WC East');
-    },
-  );
+  test.each([
+    'accessible toilet',
+    'disabled loo',
+    'wc wheelchair',
+    'acessible toilet',
+    'step-free toilet',
+    'toilet with wheelchair access',
+  ])('%s puts the accessible one first', (query) => {
+    expect(namesFound(map, query, { shownFloorId: 'f0' })[0]).toBe('WC East');
+  });
 
   test.each([
     ['ladies', 'Restroom female'],
@@ -134,8 +142,10 @@ describe('a floor or building in the query', () => {
     ],
     [['toilet level 2 main', 'main building toilet floor 2'], ['m2']],
     [['toilet level 1'], ['m1']],
-    [['toilet level -1'], ['m-1']],
-    [['basement toilet'], ['m-1', 's-1']],
+    [
+      ['toilet level -1', 'basement toilet'],
+      ['m-1', 's-1'],
+    ],
     [
       ['toilet level 2f', 'toilet 2'],
       ['m2', 's1'],
@@ -146,6 +156,31 @@ describe('a floor or building in the query', () => {
     [['toilet level 9', '204 level 1', '204 building 2'], []],
   ])('%j list only %j', (queries, ids) => {
     for (const query of queries) expect([query, idsFound(map, query)]).toEqual([query, ids]);
+  });
+
+  test.each([
+    ['B2', -2, ['basement 2', 'level -2']],
+    ['Étage 4', 4, ['level 4', '4 etage', '4th floor', 'level four']],
+    ['3階', 2, ['3階', '3f', 'level 3']],
+    ['Mezzanine', 0.5, ['mezz', 'mezanine']],
+    ['Ground Floor', 0, ['grou', 'grond floor']],
+  ])('a floor labelled %s goes by its other names', (label, level, places) => {
+    const others = [{ level: 1 }, { level: -1, label: 'B1' }, { level: -4, label: 'P4' }];
+    const tower = [{ label, level }, ...others];
+    const restrooms = tower.map((floor) => ({ name: 'WC', floorId: `f${floor.level}` }));
+    const venue = venueOf(restrooms, { floors: tower });
+    for (const query of places.flatMap((place) => [`wc ${place}`, `${place} wc`])) {
+      expect([query, idsFound(venue, query)]).toEqual([query, ['s0']]);
+    }
+  });
+
+  test('a number in words is a floor only beside a word for one', () => {
+    const cafes = venueOf([
+      { name: 'Cafe 2', categoryId: 'food' },
+      { name: 'Cafe 7', categoryId: 'food', floorId: 'f2' },
+    ]);
+    expect(namesFound(cafes, 'cafe two')).toEqual(['Cafe 2']);
+    expect(namesFound(cafes, 'cafe level two')).toEqual(['Cafe 7']);
   });
 
   test.each([

@@ -93,7 +93,8 @@ export function readTypedWord(
   const stem = !namesCategory && text === `${word.key}s` ? word.key : null;
   terms.forEach((cost, { text: held, spaces, categories }) => {
     add(spaces, held === stem ? cost + COST.respelt : cost);
-    if (categories && !isLetter)
+    const isWildGuess = cost > COST.slip && text.length <= SHORT_WORD;
+    if (categories && !isLetter && !isWildGuess)
       categories.forEach((list) => addCategory(list, cost + COST.synonym));
   });
 

@@ -50,7 +50,7 @@ export const finder = {
   words: {
     /** Each word lists the whole category. The first is its plain name. */
     categories: {
-      food: 'food eat lunch breakfast dinner dining hungry meal snack sandwich drink coffee tea cafe cafeteria canteen restaurant refectory mensa bistro catering',
+      food: 'food eat lunch breakfast dinner dining hungry meal snack sandwich drink coffee tea cafe cafeteria canteen restaurant refectory mensa bistro catering eatery refreshments',
       reception:
         'reception front desk information info help helpdesk welcome enquiries inquiries checkin',
       restrooms:
@@ -85,7 +85,7 @@ export const finder = {
       'housing accommodation',
       'registry registrar registration enrolment',
       'unisex neutral',
-      'atm cash cashpoint money',
+      'atm cash cashpoint money bank',
       'cloakroom wardrobe coat',
       'locker luggage',
       'print printer printing copy copier photocopier',
@@ -94,12 +94,14 @@ export const finder = {
       'gym fitness sport',
       'doctor nurse medical clinic health infirmary aid',
       'pharmacy chemist',
-      'prayer chapel faith',
+      'prayer chapel faith mosque',
       'baby nappy diaper nursing breastfeeding lactation',
       'change changing',
       'bike bicycle cycle',
       'post mail parcel',
       'centre center',
+      'saint st',
+      'child children kids',
       '1 one',
       '2 two',
       '3 three',
@@ -114,19 +116,20 @@ export const finder = {
     /** These are on the map, but seldom spaces. */
     waysUp: 'lift elevator stairs staircase stairway stairwell escalator',
     /** These put the spaces that are marked accessible first. */
-    accessible: 'accessible disabled wheelchair handicap handicapped step-free',
+    accessible: 'accessible disabled disability wheelchair handicap handicapped stepfree',
     /** A space may lack these. */
     filler:
-      'room rm no nr number the and of in on at to for me near nearby nearest closest where is are an how do can get go find need want please',
+      'room rm no nr number the and of in on at to for me near nearby nearest closest where wheres there is are an how do can get go find need want please with take looking directions something somewhere',
     /** Fillers in a sentence, but not in "A-214" or "Annex I". */
     fillerLetters: 'a i',
     /** Visitors add these to a name or a door number. They are given up if nothing is found. */
     vague:
-      'office classroom class hall lecture lab department dept centre center desk service area space suite point station check public',
+      'office classroom class hall lecture lab department dept centre center desk service area space suite point station check public place court bar family people any all access change changing',
     near: 'near by beside next close',
     floor: 'level floor storey lvl fl l f',
     /** From the ground floor up. */
     floorNames: 'ground first second third fourth fifth sixth seventh eighth ninth tenth',
+    floorCounts: 'zero one two three four five six seven eight nine ten',
     /** Every floor below the ground. */
     basement: 'basement',
     ordinalEndings: 'st nd rd th',
