@@ -55,6 +55,13 @@ describe('the order of results', () => {
     expect(idsFound(map, 'lockers', { shownFloorId: 'a0' })).toEqual(['a0', 'b0', 'b1']);
   });
 
+  test('with no start, namesakes on other floors come by the nearest level', () => {
+    const floors = [-3, -1, 0, 2, 4].map((level) => ({ level }));
+    const lockers = ['f-3', 'f-1', 'f2', 'f4'].map((id) => ({ id, floorId: id, name: 'Lockers' }));
+    const found = idsFound(venueOf(lockers, { floors }), 'lockers', { shownFloorId: 'f0' });
+    expect(found).toEqual(['f-1', 'f2', 'f-3', 'f4']);
+  });
+
   test.each([
     ['toilet near library', ['close', 'far', 'below']],
     ['public wc next to the libr', ['close', 'far', 'below']],

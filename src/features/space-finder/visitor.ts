@@ -5,7 +5,7 @@ import type { Endpoint } from '@/types/route';
 import type { Space, VenueMap } from '@/types/venue';
 
 import { naturalOrder } from './naturalOrder';
-import type { SpaceList } from './spaceIndex';
+import { spaceIndexOf, type SpaceList } from './spaceIndex';
 
 /** What is known of the visitor. It decides the order of equal matches. */
 export interface Visitor {
@@ -60,6 +60,25 @@ function sortedBy(spaces: SpaceList, keyOf: (space: number) => number): SpaceLis
   return Array.from(Float64Array.from(groups.keys()).sort()).flatMap((key) => groups.get(key)!);
 }
 
+/** Natural order leaves namesakes in the order of their floors. This puts the nearest level first. */
+function namesakesAround(map: VenueMap, order: SpaceList, level: number): SpaceList {
+  const { names, codes } = spaceIndexOf(map);
+  const floors = floorsById(map);
+  const levelsAway = (at: number): number =>
+    Math.abs(floors.get(map.spaces[at]!.floorId)!.level - level);
+  const result = order.slice();
+  for (let start = 0, end = 1; start < order.length; start = end++) {
+    const first = order[start]!;
+    while (names[order[end]!] === names[first] && codes[order[end]!] === codes[first]) end++;
+    if (end - start > 1) {
+      sortedBy(order.slice(start, end), levelsAway).forEach((space, at) => {
+        result[start + at] = space;
+      });
+    }
+  }
+  return result;
+}
+
 /** More than any route costs. */
 const WORSE_ACCESS = 1e9;
 
@@ -83,7 +102,7 @@ function orderFor(
     return access + (floors.get(space.floorId)!.buildingId === shown?.buildingId ? 1 : 2);
   }
 
-  const natural = naturalOrder(map);
+  const natural = shown ? namesakesAround(map, naturalOrder(map), shown.level) : naturalOrder(map);
   const spaces = start || shown || accessible ? sortedBy(natural, remoteness) : natural;
   const ranks = new Int32Array(spaces.length);
   for (let rank = 0; rank < spaces.length; rank++) ranks[spaces[rank]!] = rank;
