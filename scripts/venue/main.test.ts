@@ -1,3 +1,7 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+
 import { runVenue } from '../../tests/support/venueCommand';
 
 test('help lists every command', async () => {
@@ -12,6 +16,13 @@ test('help for one command does not run it', async () => {
     stdout: expect.stringContaining('Usage: venue publish FILE [--overwrite]\n'),
     stderr: '',
   });
+});
+
+test('a reader that stops early, as `head` does, gets no stack trace', async () => {
+  const search = ['search', 'assets/sample/campus.json', ...Array(200).fill('room')];
+  const venue = spawn(process.execPath, ['--import', 'tsx', 'scripts/venue/main.ts', ...search]);
+  venue.stdout.once('data', () => venue.stdout.destroy());
+  expect(await Promise.all([text(venue.stderr), once(venue, 'exit')])).toEqual(['', [0, null]]);
 });
 
 test.each([
