@@ -33,9 +33,18 @@ test.each([
   ['{"__proto__": {}}', 'the name "__proto__" is reserved'],
   ['{"name": "Hall\\u0000"}', 'column 10: the character "\\u0000" cannot be stored'],
   ['{"\\ud83c": 1}', 'the character "\\ud83c" cannot be stored'],
+  [
+    `{"buildings": [${'{},'.repeat(501)} never read`,
+    'buildings has too many items; the limit is 500',
+  ],
   ['['.repeat(100_000), 'the brackets nest too deeply'],
 ])('refusal %# names the cause', (contents, message) => {
   expect(() => readJson(saved(contents))).toThrow(message);
+});
+
+test('a list at its limit is read, and so is a replacement character that was saved as UTF-8', () => {
+  const file = { buildings: Array(500).fill({ name: 'Caf\ufffd' }) };
+  expect(readJson(saved(file))).toEqual(file);
 });
 
 test('a missing file, a folder and a file past the limit are refused', () => {

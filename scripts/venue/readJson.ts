@@ -1,13 +1,15 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { printParseErrorCode, visit } from 'jsonc-parser';
 import { decode } from 'whatwg-encoding';
 
-import { MAX_FILE_MEGABYTES } from '@/constants/limits';
+import { MAX_FILE_MEGABYTES, VENUE_LIMITS } from '@/constants/limits';
 import { quote } from '@/features/venue-file/problem';
 
 const MAX_DEPTH = 100;
+const LIST_LIMITS = new Map<string, number>(Object.entries(VENUE_LIMITS));
 
 /** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\p{Cs}]/u;
@@ -20,9 +22,10 @@ function readText(path: string): string {
   if (file.size > MAX_FILE_MEGABYTES * 1e6) {
     throw new Error(`${path} is too large: the limit is ${MAX_FILE_MEGABYTES} MB.`);
   }
-  const text = decode(readFileSync(fullPath), 'UTF-8');
+  const bytes = readFileSync(fullPath);
+  const text = decode(bytes, 'UTF-8');
   const unreadable = text.indexOf('\ufffd');
-  if (unreadable >= 0) {
+  if (unreadable >= 0 && !isUtf8(bytes)) {
     const line = text.slice(0, unreadable).split('\n').length;
     throw new Error(`${path}, line ${line}: a character is not UTF-8. Save the file as UTF-8.`);
   }
@@ -39,6 +42,7 @@ export function readJson(path: string): unknown {
   const root: unknown[] = [];
   const open: (unknown[] | Record<string, unknown>)[] = [root];
   let key = '';
+  let listName = '';
 
   function refuse(cause: string, line: number, column: number): never {
     throw new Error(`${path}, line ${line + 1}, column ${column + 1}: ${cause}.`);
@@ -54,6 +58,11 @@ export function readJson(path: string): unknown {
   }
   function begin(holder: (typeof open)[number], line: number, column: number): void {
     add(holder);
+    // An overlong list is refused here, without reading the rest of a file that may be huge.
+    const limit = open.length === 3 && LIST_LIMITS.get(listName);
+    if (limit && Array.isArray(open[2]) && open[2].length > limit) {
+      refuse(`${listName} has too many items; the limit is ${limit}`, line, column);
+    }
     if (open.push(holder) > MAX_DEPTH) refuse('the brackets nest too deeply', line, column);
   }
 
@@ -75,6 +84,7 @@ export function readJson(path: string): unknown {
           refuse(`${quote(name)} is repeated`, line, column);
         }
         key = name;
+        if (open.length === 2) listName = name;
       },
       onError(code, offset, _length, line, column) {
         const cause = printParseErrorCode(code)
