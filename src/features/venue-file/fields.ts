@@ -96,6 +96,10 @@ export function numberIn(min: number, max: number, noun = 'a number'): Kind<numb
       const number = typeof value === 'number' ? value : typedNumber(value);
       return number >= min && number <= max ? number : undefined;
     },
+    fault: (value) =>
+      typeof value === 'string' && /\d,\d{3}$/.test(value)
+        ? `is ${quote(value)}, which could be read in two ways; write it with no comma`
+        : undefined,
   };
 }
 

@@ -30,12 +30,15 @@ function aboutPart(part: GraphNode[], cause: string): Problem[] {
 }
 
 function spacesOffGraph(map: VenueMap): Problem[] {
-  const served = new Set(map.graphNodes.map(({ spaceId }) => spaceId));
-  return map.spaces
-    .filter(({ id }) => !served.has(id))
-    .map(({ id }) =>
-      problemWith('spaces', id, 'is off the graph: it has no node, so no route leads to it'),
-    );
+  const doorsOf = groupBy(map.graphNodes, ({ spaceId }) => spaceId);
+  return map.spaces.flatMap(({ id, floorId }) => {
+    const doors = doorsOf.get(id);
+    if (doors?.some((door) => door.floorId === floorId)) return [];
+    const cause = doors
+      ? `has no node on its floor ${quote(floorId)}, so routes to it end on another`
+      : 'is off the graph: it has no node, so no route leads to it';
+    return problemWith('spaces', id, cause);
+  });
 }
 
 /** Where visitors come in: the entrances or, with none marked, the default building's ground floor. */

@@ -19,6 +19,7 @@ test.each([
   ['a missing map layer', { 'mapLayers.upper': undefined }, ['floor "f1": map layer "upper" is missing, so it has no plan']],
   ['an empty map layer', { 'mapLayers.upper.features': [] }, []],
   ['a space off the graph', { 'graphNodes.3.spaceId': null }, ['space "cafe": is off the graph: it has no node, so no route leads to it']],
+  ['a space on another floor than its door', { 'spaces.1.floorId': 'f0' }, ['space "cafe": has no node on its floor "f0", so routes to it end on another']],
   ['a cut-off part', { 'graphEdges.2.to': 'n3' }, [`node "n4": is cut off from the rest of the graph${CAFE}`]],
   ['a part behind a closed edge', { 'graphEdges.1.closed': true }, [`node "n3": is cut off from the rest of the graph (2 nodes in all)${CAFE}`, NO_STEP_FREE]],
   ['a one-way trap', { 'graphEdges.2.oneWay': true }, [`node "n4": is cut off by one-way edges, with no way out${CAFE}`]],

@@ -16,7 +16,7 @@ import {
   whole,
 } from './fields';
 import { mapLayers, point } from './planSchema';
-import { instant, timeUpTo, timeZone, weekday } from './timeFields';
+import { hasClearClose, instant, timeUpTo, timeZone, weekday } from './timeFields';
 
 export const listingSchema = z.object({
   id: required(id),
@@ -50,11 +50,14 @@ const floor = z.object({
   mapLayerRef: required(id),
 });
 
-const openingSpan = z.object({
-  day: required(weekday),
-  open: required(timeUpTo('23:59')),
-  close: required(timeUpTo('24:00')),
-});
+const openingSpan = z.pipe(
+  z.custom(hasClearClose, 'has a close that could be am or pm; write it as 17:00 or 05:00'),
+  z.object({
+    day: required(weekday),
+    open: required(timeUpTo('23:59')),
+    close: required(timeUpTo('24:00')),
+  }),
+);
 
 const hours = z.pipe(
   listOf(openingSpan),

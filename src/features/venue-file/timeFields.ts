@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { numberIn, text, whole, type Kind } from './fields';
+import { isRecord } from './problem';
 
 const DAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const dayNumber = whole(numberIn(0, 6, 'a day (0 is Sunday)'));
@@ -31,6 +32,15 @@ export function timeUpTo(latest: string): Kind<string> {
   };
 }
 
+const anyTime = timeUpTo('24:00');
+
+/** "9:00" to "5:00" could end in the afternoon, or at five the next morning. */
+export function hasClearClose(span: unknown): boolean {
+  if (!isRecord(span) || !/^[1-9]\D\d\d$/.test(text.read(span.close) ?? '')) return true;
+  const [open, early, late] = [span.open, span.close, `${span.close}pm`].map(anyTime.read);
+  return !(open && early && late && early <= open && open < late);
+}
+
 const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
 
 export const instant: Kind<string> = {
@@ -50,11 +60,13 @@ export const timeZone: Kind<string> = {
   expected: 'an IANA time zone, such as Europe/Paris',
   read(value) {
     const name = text.read(value) ?? '';
-    // Intl also takes abbreviations, but reads BST as Bangladesh.
-    if (!/\/|^(UTC|GMT)$/i.test(name)) return undefined;
+    // Intl also takes offsets and abbreviations, but reads BST as Bangladesh.
+    if (!/\/|^(UTC|GMT|[a-z]{4,})$/i.test(name)) return undefined;
     try {
       const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-      return known.toLowerCase() === name.toLowerCase() ? known : name;
+      // "Japan" becomes "Asia/Tokyo", since not every database has the short names.
+      const isShortName = /^[a-z]{4,}$/i.test(name);
+      return isShortName || known.toLowerCase() === name.toLowerCase() ? known : name;
     } catch {
       return undefined;
     }

@@ -15,6 +15,7 @@ test.each([
   ['location.type', ' Public Building ', 'public_building'],
   ['newsItems.0.type', 'schedule-change', 'schedule_change'],
   ['location.timezone', 'europe/paris', 'Europe/Paris'],
+  ['location.timezone', 'Japan', 'Asia/Tokyo'],
   ['location.restricted', 'TRUE', true],
   ['spaces.1.accessible', 'no', false],
   ['spaces.1.accessible', 0, false],
@@ -48,6 +49,30 @@ test.each([
   const { venue, warnings } = readVenue(venueWith({ [path]: typed })).value;
   expect(path.split('.').reduce((outer, key) => outer[key], venue)).toEqual(clean);
   expect(warnings).toEqual([]);
+});
+
+test.each([
+  [
+    { [`${SPAN}.open`]: '9am', [`${SPAN}.close`]: '5:00' },
+    'hours[0] has a close that could be am or pm',
+  ],
+  [
+    { [`${SPAN}.open`]: '9:00', [`${SPAN}.close`]: '9:00' },
+    'hours[0] has a close that could be am or pm',
+  ],
+  [{ 'graphEdges.0.lengthM': '1,250' }, 'lengthM is "1,250", which could be read in two ways'],
+])('%j is refused as ambiguous', (changes, cause) => {
+  const { failure } = readVenue(venueWith(changes));
+  expect(failure.map(describeProblem)).toEqual([expect.stringContaining(cause)]);
+});
+
+test.each([
+  ['20:00', '1:00', '01:00'],
+  ['09:00', '05:00', '05:00'],
+  ['7:00', '9:30', '09:30'],
+])('a space open from %s to %s closes at %s', (open, close, clean) => {
+  const file = venueWith({ [`${SPAN}.open`]: open, [`${SPAN}.close`]: close });
+  expect(readVenue(file).value.venue.spaces[1].profile.hours[0].close).toBe(clean);
 });
 
 test('field names may have any case, hyphens or underscores', () => {
