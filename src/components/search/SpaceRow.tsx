@@ -60,7 +60,7 @@ export const SpaceRow = memo(function SpaceRow({
             (runs, at) =>
               runs && (
                 <Txt key={at} variant="small" colour="inkSoft">
-                  {' · '}
+                  {'\u00a0· '}
                   <MatchedText runs={runs} />
                 </Txt>
               ),

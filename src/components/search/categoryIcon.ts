@@ -70,5 +70,5 @@ const BY_NAME = new Map(
 );
 
 export function categoryIcon(category: Category | undefined): LucideIcon {
-  return category ? (BY_NAME.get(category.icon) ?? BY_KEY[category.key]) : DoorOpen;
+  return category ? (BY_NAME.get(category.icon.toLowerCase()) ?? BY_KEY[category.key]) : DoorOpen;
 }

@@ -57,6 +57,13 @@ describe('a result row', () => {
     ]);
   });
 
+  test('with one building, the landmark has a line to itself', () => {
+    const map = venueOf([{ name: 'Deli', categoryId: 'food', landmark: 'By the clock' }]);
+    expect(rowsFound(map, 'deli')).toMatchObject([
+      { place: 'Level 0 · Food', detail: 'By the clock' },
+    ]);
+  });
+
   test('the floor goes by its label, and a lone building is not named', () => {
     const map = venueOf(['Gym'], { floors: [{ level: 1, label: '2F' }] });
     expect(rowsFound(map, 'gym')[0].inWords).toBe('Gym, 2F');

@@ -26,7 +26,7 @@ export interface SpaceResult {
   code: TextRun[] | null;
   /** The alias that explains the match, when the name and code do not, or tells twins apart. */
   alias: TextRun[] | null;
-  /** "Level 2 · Science Building". */
+  /** "Level 2 · Science Building". With one building, the category takes its place. */
   place: string;
   /** "Food service · Near Library". A category that is also the name is not said twice. */
   detail: string;
@@ -100,8 +100,8 @@ export function resultMaker(
       name,
       code,
       alias,
-      place: listed(place, ' · '),
-      detail: listed([kind, description.landmark], ' · '),
+      place: listed([description.floorLabel, description.building ?? kind], ' · '),
+      detail: listed([description.building && kind, description.landmark], ' · '),
       reach,
       distance,
       access,
