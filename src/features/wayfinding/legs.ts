@@ -10,6 +10,8 @@ export interface Leg {
   metres: number;
   /** Null between a spot and the graph. */
   edge: GraphEdge | null;
+  /** The place of `to` in `map.graphNodes`, on a leg between two nodes. */
+  toNode?: number;
 }
 
 export const kindOf = (leg: Leg): EdgeKind => leg.edge?.kind ?? 'walk';
@@ -38,6 +40,6 @@ export const lengthOf = (legs: readonly Leg[]): number =>
 export const tidy = (metres: number): number => Math.round(metres * 1e9) / 1e9;
 
 export const reversed = (legs: readonly Leg[]): Leg[] =>
-  legs.map((leg) => ({ ...leg, from: leg.to, to: leg.from })).reverse();
+  legs.map(({ from, to, metres, edge }) => ({ from: to, to: from, metres, edge })).reverse();
 
 export const floorPoint = ({ floorId, point }: FloorPoint): FloorPoint => ({ floorId, point });

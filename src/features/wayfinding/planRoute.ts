@@ -57,6 +57,7 @@ function bestWay(map: VenueMap, from: Endpoint, to: Endpoint, stepFree: boolean)
     to: points[index + 1]!,
     metres: edge.lengthM,
     edge,
+    toNode: nodes[index + 1],
   }));
   const start = starts.find(({ node }) => node === nodes[0])!;
   const end = ends.find(({ node }) => node === nodes[edges.length])!;

@@ -20,8 +20,8 @@ const STRIDES_M = 2.5;
 const CUT_CORNER_M = 6;
 const SWEEP_M = 10;
 /** A shift sideways that nobody takes for two turns: anywhere, and where nothing is in the way. */
-const SIDESTEP_M = { anywhere: 1.5, inTheOpen: 4 };
-const DEGREES = { bend: 22, slight: 28, full: 60, sharp: 130, back: 165 };
+export const SIDESTEP_M = { anywhere: 1.5, inTheOpen: 4 };
+export const DEGREES = { bend: 22, slight: 28, full: 60, sharp: 130, back: 165 };
 
 const isSlight = ({ angle }: Corner): boolean => Math.abs(angle) < DEGREES.full;
 
@@ -69,6 +69,21 @@ function blur(line: Line, walls: readonly PlanShape[], a: Corner, b: Corner): nu
   return unnoticed ? shift : Infinity;
 }
 
+/** Only the middle of a rounded corner shows as a bend, so its size is taken from further out. */
+function fullSize(line: Line, corners: readonly Corner[], index: number): Corner {
+  const corner = corners[index]!;
+  const isNear = (other: Corner | undefined): boolean =>
+    !!other && Math.abs(other.at - corner.at) <= SWEEP_M + CLOSE_M;
+  if (!isSlight(corner) || isNear(corners[index - 1]) || isNear(corners[index + 1])) return corner;
+  const angle = angleBetween(
+    bearing(markAt(line, corner.at - SWEEP_M), corner),
+    bearing(corner, markAt(line, corner.at + SWEEP_M)),
+  );
+  return angle / corner.angle > 1 && Math.abs(angle) >= DEGREES.full
+    ? { ...corner, angle }
+    : corner;
+}
+
 /** The turns that a walker would notice: none for wobble, curves and sidesteps, one for a cut corner. */
 export function cornersOf(line: Line, walls: readonly PlanShape[]): Corner[] {
   const corners = bendsOf(line);
@@ -79,7 +94,7 @@ export function cornersOf(line: Line, walls: readonly PlanShape[]): Corner[] {
   const gaps = corners.map((_, index) => gapAfter(index));
   for (;;) {
     const least = Math.min(...gaps);
-    if (least === Infinity) return corners.filter(({ angle }) => Math.abs(angle) >= DEGREES.slight);
+    if (least === Infinity) break;
     const index = gaps.indexOf(least);
     const a = corners[index]!;
     const b = corners[index + 1]!;
@@ -92,4 +107,7 @@ export function cornersOf(line: Line, walls: readonly PlanShape[]): Corner[] {
     gaps.splice(index, 2, ...kept.map(() => gapAfter(index)));
     if (index > 0) gaps[index - 1] = gapAfter(index - 1);
   }
+  return corners
+    .map((_, index) => fullSize(line, corners, index))
+    .filter(({ angle }) => Math.abs(angle) >= DEGREES.slight);
 }

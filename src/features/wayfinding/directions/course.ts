@@ -5,6 +5,7 @@ import { reversed } from '../legs';
 import { angleBetween, moved } from '../vectors';
 import { wallsOn } from '../walls';
 import { CLOSE_M, cornersOf, type Corner } from './corners';
+import { withForks } from './forks';
 import type { Gap, Walk } from './instruction';
 import { backwards, bearingOver, endOf, lineOf, partOf, type Line, type Mark } from './line';
 import { surroundingsOf, type Surroundings } from './sights';
@@ -83,10 +84,8 @@ export function courseOf(
   const line = partOf(whole, entry.depthM, goalAt);
   const around = surroundingsOf(map, floorId, line);
   const knowsHeading = isStage(before) && before.kind !== 'lift' && entry.inward !== null;
-  const corners = cornersOf(
-    extended(line, knowsHeading ? entry.inward : null, goal.inward),
-    around.walls,
-  );
+  const through = extended(line, knowsHeading ? entry.inward : null, goal.inward);
+  const corners = withForks(map, stage.legs, entry.depthM, line, cornersOf(through, around.walls));
   let start = line[0]!;
   while (!knowsHeading && corners[0] && corners[0].at <= STUB_M) start = corners.shift()!;
   const outward = entry.inward === null ? null : entry.inward + 180;

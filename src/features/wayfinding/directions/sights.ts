@@ -39,26 +39,38 @@ export interface Surroundings {
 
 const SURROUNDINGS_M = 40;
 
-/** The stops of lifts, stairs and escalators, and for each node a neighbour on its own level. */
+/** The stops of lifts, stairs and escalators, and each node's neighbours on its own level. */
 export const nodeRoles = perVenueInSteps(function* (map) {
   const { edges, from, to } = yield* networkOf.steps(map);
   const fixtures = new Map<number, Fixture>();
-  const wayOut = new Int32Array(map.graphNodes.length).fill(-1);
+  // Each node's edge ends are chained: end 2i is the `from` of edge i, and 2i + 1 its `to`.
+  const lastEnd = new Int32Array(map.graphNodes.length).fill(-1);
+  const endBefore = new Int32Array(2 * edges.length);
   yield* eachInSteps(edges, ({ kind, crossFloor }, index) => {
     const a = from[index]!;
     const b = to[index]!;
     if (!crossFloor) {
-      wayOut[a] = b;
-      wayOut[b] = a;
+      endBefore[2 * index] = lastEnd[a]!;
+      lastEnd[a] = 2 * index;
+      endBefore[2 * index + 1] = lastEnd[b]!;
+      lastEnd[b] = 2 * index + 1;
     } else if (kind === 'stairs' || kind === 'lift' || kind === 'escalator') {
       fixtures.set(a, kind).set(b, kind);
     }
   });
   const fixturesByFloor = groupBy(Array.from(fixtures), ([node]) => map.graphNodes[node]!.floorId);
-  return { fixturesByFloor, wayOut };
+
+  function neighboursOf(node: number): number[] {
+    const nodes: number[] = [];
+    for (let end = lastEnd[node] ?? -1; end >= 0; end = endBefore[end]!) {
+      nodes.push((end % 2 === 0 ? to : from)[end >> 1]!);
+    }
+    return nodes;
+  }
+  return { fixturesByFloor, neighboursOf };
 });
 
-const placeOf = (map: VenueMap, node: number): PlanePoint =>
+export const placeOf = (map: VenueMap, node: number): PlanePoint =>
   venuePlane(map).project(map.graphNodes[node]!.point);
 
 const sightsOn = perFloor((map, floorId) => {
@@ -89,8 +101,8 @@ function doorwayOf(
   if (!isInside(shapes, point)) {
     return typeof landmark === 'string' ? point : (nearestWall(shapes, point)?.point ?? point);
   }
-  const next = nodeRoles(map).wayOut[node] ?? -1;
-  if (next < 0 || nearestWall(shapes, point)!.metres <= DOORWAY_M) return point;
+  const [next] = nodeRoles(map).neighboursOf(node);
+  if (next === undefined || nearestWall(shapes, point)!.metres <= DOORWAY_M) return point;
   const outside = placeOf(map, next);
   const way = [
     { ...point, at: 0 },

@@ -97,6 +97,44 @@ describe('turns', () => {
   });
 });
 
+describe.each([
+  ['left', 1],
+  ['right', -1],
+])('a gentle way off to the %s', (side, sign) => {
+  const rounded = (radius) => [
+    ...[1, 2, 3, 4, 5, 6].map((sixth) => {
+      const angle = (sixth * Math.PI) / 12;
+      return [20 + radius * Math.sin(angle), radius - radius * Math.cos(angle)];
+    }),
+    [20 + radius, 24],
+  ];
+  /** The walk goes 20 m east and then through `points`. Another way may leave it at 20 m. */
+  function turns(points, other, fields = {}) {
+    const mirrored = ([x, y]) => [x, sign * y];
+    const walk = trail(`0,0 20,0 ${points.map(mirrored).join(' ')}`);
+    const map = sketch(other ? [walk, [[20, 0], fields, mirrored(other)]] : [walk]);
+    return plan(map).steps[0].cues.map(({ turn }) => turn);
+  }
+
+  test.each([0, -11])('is told at a fork whose other way is as straight (%d m aside)', (y) => {
+    expect(turns([[50, 11]], [50, y])).toEqual([`slight_${side}`]);
+  });
+
+  test('is not told where the other way is a side door, is closed or does not exist', () => {
+    expect(turns([[50, 11]], [20, -6])).toEqual([]);
+    expect(turns([[50, 11]], [50, 0], { closed: true })).toEqual([]);
+    expect(turns([[50, 11]])).toEqual([]);
+  });
+
+  test.each([2, 3, 4, 5])('is a full turn round a corner of radius %d m', (radius) => {
+    expect(turns(rounded(radius))).toEqual([side]);
+  });
+
+  test.each([4, 8, 12])('is a full turn on a curve of radius %d m off a corridor', (radius) => {
+    expect(turns(rounded(radius), [50, 0])).toEqual([side]);
+  });
+});
+
 describe('the heading', () => {
   test.each([
     [[0, 5], ['Walk 5 m to B']],
