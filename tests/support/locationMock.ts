@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { Platform } from 'react-native';
 
 export const Accuracy = { Highest: 5 };
@@ -12,9 +14,11 @@ const permission = () => ({
   canAskAgain: system.status !== 'denied' || Platform.OS === 'android',
 });
 
-export const getForegroundPermissionsAsync = jest.fn(async () => permission());
+// The system answers on a later turn. Sooner, the answer would fall between two steps of a test.
+export const getForegroundPermissionsAsync = jest.fn(() => nextTurn().then(permission));
 
 export const requestForegroundPermissionsAsync = jest.fn(async () => {
+  await nextTurn();
   if (permission().canAskAgain) system.status = system.answer;
   return permission();
 });

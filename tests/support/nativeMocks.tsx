@@ -19,3 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+// The library's own clean-up first waits a turn, in which timers would update the screens.
+afterEach(() => require('@testing-library/react-native/pure').cleanupAsync());
