@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { translator } from '@/i18n/translator';
 
 import { at, makeVenue, rectangle } from '../../../tests/support/makeVenue';
+import { signForms } from './labelForms';
 import { placeLabels } from './labels';
 import { textWidth, wrapText } from './lettering';
 import { buildScene } from './scene';
@@ -120,6 +121,16 @@ describe('a name steps aside', () => {
     const labels = labelsAt(makeVenue({ spaces, mapLayers }), 0.1);
     expect(texts(labels)).toEqual(['<tile>', 'Atrium Café']);
   });
+});
+
+test.each([
+  [1, 'below'],
+  [-1, 'above'],
+])('a sign on a route that hooks round to a lift leaves the turns in view', (north, side) => {
+  const sign = { key: 'sign', at: { x: 0, y: 0 }, rank: 0, forms: signForms(['To Level 2']) };
+  const hook = [{ x: 1, y: -30 * north }, { x: 1, y: 2 * north }, { x: 0, y: 2 * north }, sign.at];
+  const clutter = { screen: everywhere, controls: [], route: [hook] };
+  expect(placeLabels([sign], everywhere, 0.1, 9, clutter)[0].form.side).toBe(side);
 });
 
 test('a match right beside the visitor keeps its mark', () => {

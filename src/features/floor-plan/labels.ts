@@ -3,7 +3,7 @@ import type { Mark, Tone } from '@/theme/plan';
 import type { Category, EdgeKind } from '@/types/venue';
 
 import { isPoint, type Form } from './labelForms';
-import { cornersOf, crosses, overlap, within, type Bounds } from './shapes';
+import { boundsOf, cornersOf, crosses, overlap, within, type Bounds } from './shapes';
 
 export type PlanSymbol = Category | EdgeKind | 'entrance' | 'landmark' | 'place' | 'finish';
 
@@ -78,6 +78,11 @@ export function placeLabels(
   const isSeen = (label: PlacedLabel): boolean => isWhole(label.box, clutter) && isFree(label);
   const isClear = (label: PlacedLabel): boolean =>
     isSeen(label) && !clutter.route.some((line) => crosses(line, label.box));
+  /** A sign that must lie on the route hides a straight stretch sooner than a turn. */
+  const turnsUnder = ({ form, box }: PlacedLabel): number =>
+    form.mark === 'sign'
+      ? clutter.route.flat().filter((turn) => overlap(box, boundsOf([turn]), -resolution)).length
+      : 0;
 
   function place(candidate: Candidate, forms: Form[]): void {
     const earlier = candidate.essential
@@ -86,7 +91,8 @@ export function placeLabels(
     if (earlier < 0 && placed.length >= most) return;
     const options = forms
       .filter(({ showsFrom }) => resolution <= showsFrom)
-      .map((form) => ({ candidate, form, box: boxOf(candidate.at, form, resolution) }));
+      .map((form) => ({ candidate, form, box: boxOf(candidate.at, form, resolution) }))
+      .sort((one, other) => turnsUnder(one) - turnsUnder(other));
     const label =
       options.find(isClear) ??
       (candidate.rank < 1 || candidate.tone === 'accent'
