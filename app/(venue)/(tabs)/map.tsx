@@ -15,7 +15,6 @@ import { useDot } from '@/hooks/useDot';
 import { useKnownStart } from '@/hooks/useKnownStart';
 import { useMapView } from '@/hooks/useMapView';
 import { useVenueMap } from '@/hooks/useVenueMap';
-import { useWarmIndexes } from '@/hooks/useWarmIndexes';
 import { centreOnPoint, selectSpace, showFloor } from '@/stores/venueStore';
 import { gap } from '@/theme/tokens';
 
@@ -27,7 +26,6 @@ export default function MapScreen(): ReactElement {
   const { floor, space, category, markedSpaceIds, counts, focus } = useMapView();
   const dot = useDot();
   const start = useKnownStart();
-  useWarmIndexes();
 
   const safeTop = useSafeAreaInsets().top;
   const { height, fontScale } = useWindowDimensions();

@@ -12,6 +12,7 @@ import { buildingsById } from '@/features/venue-index/lookups';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePlanCamera, type PlanFocus, type PlanHandle } from '@/hooks/usePlanCamera';
 import { useVenueMap } from '@/hooks/useVenueMap';
+import { useWarmIndexes } from '@/hooks/useWarmIndexes';
 import { CREDIT_HEIGHT, FLOATING, GROUND, tones } from '@/theme/plan';
 import { corner, gap, TOUCH_TARGET } from '@/theme/tokens';
 
@@ -63,6 +64,7 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
     const route = steps && { steps, currentIndex };
     return buildScene(map, { floorId, selectedSpaceId, markedSpaceIds, route, dot, pin }, t);
   }, [map, floorId, selectedSpaceId, markedSpaceIds, steps, currentIndex, dot, pin, t]);
+  useWarmIndexes();
 
   const free = size.height - top - bottom - CREDIT_HEIGHT - gap.xs;
   const low = free < LOW_MAP;
