@@ -1,57 +1,34 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette } from '@/theme/tokens';
+import { corner, palette } from '@/theme/tokens';
 
-import { Glyph } from './Glyph';
-import { Txt } from './Txt';
+import { ControlRow, type RowCaption } from './ControlRow';
 
-interface SwitchRowProps {
-  icon: LucideIcon;
-  label: string;
-  detail?: string;
+interface SwitchRowProps extends RowCaption {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so that it is one large target with one name. */
-export function SwitchRow({ icon, label, detail, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...caption }: SwitchRowProps): ReactElement {
   return (
-    <Pressable
+    <ControlRow
+      {...caption}
       role="switch"
-      aria-label={label}
+      aria-label={caption.label}
       aria-checked={value}
-      accessibilityHint={detail}
+      accessibilityHint={caption.detail}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <Glyph icon={icon} />
-      <View style={styles.text}>
-        <Txt>{label}</Txt>
-        {detail ? (
-          <Txt variant="small" colour="inkSoft">
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>
-    </Pressable>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.sm,
-    paddingVertical: gap.xs,
-  },
-  pressed: { opacity: 0.6 },
-  text: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: corner.pill, backgroundColor: palette.fieldBorder },
   trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },
   thumb: { width: 22, height: 22, borderRadius: corner.pill, backgroundColor: palette.surface },
