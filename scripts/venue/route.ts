@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { spacesById } from '@/features/venue-index/lookups';
 import { barrierNotice } from '@/features/wayfinding/barrierNotice';
+import { metresText, minutesText } from '@/features/wayfinding/lengthText';
 import { planRoute } from '@/features/wayfinding/planRoute';
-import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
 import { translator } from '@/i18n/translator';
 import type { Endpoint, Route } from '@/types/route';
 import type { VenueMap } from '@/types/venue';
@@ -16,11 +16,9 @@ const { t } = translator;
 function inWords(map: VenueMap, route: Route | null): string[] {
   if (!route) return [t('journey.planner.noRoute')];
   if (route.steps.length === 0) return [t('journey.planner.alreadyThere')];
-  const metres = t('common.metres', { metres: Math.max(1, Math.round(route.totalM)) });
-  const minutes = t('common.minutes', { minutes: Math.max(1, walkingMinutes(route.totalM)) });
   const notice = barrierNotice(map, route, t);
   return [
-    `${metres}, ${minutes}`,
+    `${metresText(route.totalM, t)}, ${minutesText(route.totalM, t)}`,
     ...(notice ? [`${notice.title}. ${notice.body}`] : []),
     ...route.steps.flatMap(({ text, direction, barrier, cues }, index) => {
       const tags = [

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { paths } from '@/constants/paths';
+import { locateEndpoint } from '@/features/journey/endpoints';
 import type { VenueLink } from '@/features/links/venueLink';
 import { spacesById } from '@/features/venue-index/lookups';
-import { endpointExists } from '@/features/wayfinding/planRoute';
 import { translator } from '@/i18n/translator';
 import { setPendingLink } from '@/stores/entryStore';
 import { setJourney, standAt } from '@/stores/journeyStore';
@@ -19,8 +19,8 @@ import type { Freshness } from './useVenueLoad';
 function missingPart(map: VenueMap, link: VenueLink): 'placeGone' | 'startGone' | null {
   if (link.kind === 'location') return null;
   if (link.kind !== 'route') return spacesById(map).has(link.spaceId) ? null : 'placeGone';
-  if (!endpointExists(map, link.to)) return 'placeGone';
-  return link.from && !endpointExists(map, link.from) ? 'startGone' : null;
+  if (!locateEndpoint(map, link.to)) return 'placeGone';
+  return link.from && !locateEndpoint(map, link.from) ? 'startGone' : null;
 }
 
 function follow(map: VenueMap, link: VenueLink, confirmed: boolean): void {

@@ -1,5 +1,5 @@
+import { locateEndpoint } from '@/features/journey/endpoints';
 import { plannedStart } from '@/features/journey/knownStart';
-import { endpointExists } from '@/features/wayfinding/planRoute';
 import type { Endpoint } from '@/types/route';
 
 import { useAccessibleMode } from './useAccessibleMode';
@@ -22,6 +22,6 @@ export function usePlanFields(): PlanFields {
   const plan = useJourney((journey) => journey.plan);
   const usualMode = useAccessibleMode();
   const from = plannedStart(map, plan, useKnownStart(), useDotStart());
-  const to = plan.to && endpointExists(map, plan.to) ? plan.to : null;
+  const to = plan.to && locateEndpoint(map, plan.to) ? plan.to : null;
   return { from, to, destinationGone: plan.to !== to, accessible: plan.accessible ?? usualMode };
 }

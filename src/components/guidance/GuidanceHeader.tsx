@@ -1,14 +1,13 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Txt } from '@/components/ui/Txt';
 import type { Course } from '@/features/journey/course';
 import { labelEndpoint } from '@/features/journey/endpoints';
 import { metresLeft } from '@/features/journey/progress';
-import { distanceAndTime } from '@/features/journey/wording';
+import { distanceAndTime } from '@/features/wayfinding/lengthText';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { changePlan } from '@/stores/journeyStore';
 
@@ -28,15 +27,8 @@ export function GuidanceHeader({ course, onEnd }: GuidanceHeaderProps): ReactEle
 
   const backToPlanner = useCallback(() => {
     changePlan(map.location.id, { from, to, accessible: route.accessible });
-    return true;
   }, [map, from, to, route]);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const backButton = BackHandler.addEventListener('hardwareBackPress', backToPlanner);
-      return () => backButton.remove();
-    }, [backToPlanner]),
-  );
+  useAndroidBack(backToPlanner);
 
   const end = (
     <ActionButton

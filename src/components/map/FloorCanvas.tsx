@@ -8,7 +8,7 @@ import { boundsInView, type Size } from '@/features/floor-plan/camera';
 import { isInView } from '@/features/floor-plan/framing';
 import type { PlanTap } from '@/features/floor-plan/hitTest';
 import { buildScene, type SceneInput } from '@/features/floor-plan/scene';
-import { buildingsById } from '@/features/venue-index/lookups';
+import { buildingName } from '@/features/venue-index/lookups';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePlanCamera, type PlanFocus, type PlanHandle } from '@/hooks/usePlanCamera';
 import { useVenueMap } from '@/hooks/useVenueMap';
@@ -93,7 +93,7 @@ function MeasuredCanvas(props: FloorCanvasProps & { size: Size }): ReactElement 
   const names = {
     floor: floor.label,
     other: standIn?.floor.label ?? '',
-    building: buildingsById(map).get(floor.buildingId)!.name,
+    building: buildingName(map, floor.id),
   };
   const visible = boundsInView(view.camera, size, { top, bottom, left: 0, right: 0 });
   return (

@@ -1,14 +1,14 @@
-import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Txt } from '@/components/ui/Txt';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { corner, elevation, gap, motionMs, palette } from '@/theme/tokens';
 
 interface MapSheetProps {
@@ -41,16 +41,7 @@ export function MapSheet(props: MapSheetProps): ReactElement {
     onPullUp,
   } = props;
   const { t } = useTranslation();
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => back.remove();
-    }, [onClose]),
-  );
+  useAndroidBack(onClose);
 
   const offset = useSharedValue(PULL);
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);

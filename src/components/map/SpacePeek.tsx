@@ -10,6 +10,7 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Txt } from '@/components/ui/Txt';
 import { paths } from '@/constants/paths';
 import { describeSpace } from '@/features/landmarks/describeSpace';
+import { codeBesideName } from '@/features/venue-index/lookups';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useJourneyActions } from '@/hooks/useJourneyActions';
 import { useShareLink } from '@/hooks/useShareLink';
@@ -32,8 +33,7 @@ export function SpacePeek({ space, onHeight }: SpacePeekProps): ReactElement {
   const { goHere, startHere } = useJourneyActions();
   const share = useShareLink();
   const { summary, landmark } = describeSpace(map, space, t);
-  const code = space.code && !space.name.includes(space.code) ? space.code : null;
-  const whereabouts = [code, landmark].filter(Boolean).join(' · ');
+  const whereabouts = [codeBesideName(space), landmark].filter(Boolean).join(' · ');
   useAnnouncement(`${space.name}\n${summary}`);
 
   return (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
 import { Txt } from '@/components/ui/Txt';
 import { describeSpace } from '@/features/landmarks/describeSpace';
+import { codeBesideName } from '@/features/venue-index/lookups';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { gap } from '@/theme/tokens';
 import type { Space } from '@/types/venue';
@@ -12,7 +13,6 @@ import type { Space } from '@/types/venue';
 export function ProfileHeading({ space }: { space: Space }): ReactElement {
   const { t } = useTranslation();
   const { category, floorLabel, building, landmark } = describeSpace(useVenueMap(), space, t);
-  const code = space.code && !space.name.includes(space.code) ? space.code : null;
   return (
     <View style={styles.heading}>
       {category ? <Tag label={category} /> : null}
@@ -20,7 +20,7 @@ export function ProfileHeading({ space }: { space: Space }): ReactElement {
         {space.name}
       </Txt>
       <View>
-        <Txt>{[code, floorLabel, building].filter(Boolean).join(' · ')}</Txt>
+        <Txt>{[codeBesideName(space), floorLabel, building].filter(Boolean).join(' · ')}</Txt>
         {landmark ? <Txt colour="inkSoft">{landmark}</Txt> : null}
       </View>
     </View>

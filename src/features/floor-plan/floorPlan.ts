@@ -5,7 +5,7 @@ import {
   planFeatures,
   spacesByFloor,
 } from '@/features/venue-index/lookups';
-import { perVenue } from '@/features/venue-index/perVenue';
+import { perFloor } from '@/features/venue-index/perFloor';
 import { paints, roomPaint, type Paint, type Tone } from '@/theme/plan';
 import type { Floor, Space, VenueMap } from '@/types/venue';
 
@@ -115,16 +115,9 @@ function buildPlan(map: VenueMap, floor: Floor): FloorPlan {
   };
 }
 
-const plans = perVenue(() => new Map<string, FloorPlan>());
-
 /** Built when a floor is first shown, so that no map waits for the rest of the location. */
-export function floorPlan(map: VenueMap, floorId: string): FloorPlan {
-  let plan = plans(map).get(floorId);
-  if (!plan) {
-    const floor = floorsById(map).get(floorId);
-    if (!floor) throw new Error(`There is no floor "${floorId}".`);
-    plan = buildPlan(map, floor);
-    plans(map).set(floorId, plan);
-  }
-  return plan;
-}
+export const floorPlan = perFloor((map, floorId) => {
+  const floor = floorsById(map).get(floorId);
+  if (!floor) throw new Error(`There is no floor "${floorId}".`);
+  return buildPlan(map, floor);
+});

@@ -1,7 +1,12 @@
 import { planeAround, type Plane } from '@/features/geometry/plane';
-import { floorsByBuilding, groundFloor, planFeatures } from '@/features/venue-index/lookups';
+import {
+  floorsByBuilding,
+  groundFloor,
+  planFeatures,
+  polygonsOf,
+} from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
-import type { Building, Floor, PlanFeature, Ring, ShapeKind, VenueMap } from '@/types/venue';
+import type { Building, Floor, PlanFeature, ShapeKind, VenueMap } from '@/types/venue';
 
 import { boundsOf, cornersOf, shapeOf, type Shape } from './shapes';
 
@@ -16,11 +21,6 @@ export interface Footprint {
   /** Largest first. */
   shapes: PlanShape[];
 }
-
-const polygonsOf = ({ geometry }: PlanFeature): Ring[][] =>
-  (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).filter(
-    (rings) => rings[0]?.length,
-  );
 
 /** Every floor is drawn on one plane, so that the view holds still between them. */
 export const venuePlane = perVenue((map): Plane => {

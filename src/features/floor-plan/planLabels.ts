@@ -1,4 +1,4 @@
-import { categoriesById, groupBy } from '@/features/venue-index/lookups';
+import { categoryOf, codeBesideName, groupBy } from '@/features/venue-index/lookups';
 import { marks, type Tone } from '@/theme/plan';
 import type { EdgeKind, ShapeKind, Space, VenueMap } from '@/types/venue';
 
@@ -42,17 +42,17 @@ export function lookOf(
 ): { tone: Tone; symbol: PlanSymbol | null } {
   if (space.isEntrance) return { tone: 'entrance', symbol: 'entrance' };
   if (shape && isConnector(shape.kind)) return { tone: 'connector', symbol: shape.kind };
-  const category = space.categoryId !== null && categoriesById(map).get(space.categoryId);
+  const category = categoryOf(map, space);
   if (category) return { tone: category.key, symbol: category };
   return { tone: 'plain', symbol: space.isLandmark ? 'landmark' : null };
 }
 
 /** The name with its door code, the name alone, then the code alone. */
-function wordingsOf({ name, code }: Space): string[][] {
-  const named = wrapText(name);
-  if (!code) return [named];
-  const coded = wrapText(code, 1);
-  return name.includes(code) ? [named, coded] : [[...named, ...coded], named, coded];
+function wordingsOf(space: Space): string[][] {
+  const named = wrapText(space.name);
+  if (!space.code) return [named];
+  const coded = wrapText(space.code, 1);
+  return codeBesideName(space) ? [[...named, ...coded], named, coded] : [named, coded];
 }
 
 /** Each wording shows once the room is wide enough on screen to hold it. */
@@ -90,7 +90,7 @@ export function spaceLabels(
     });
 
     if (!symbol) {
-      const numbered = space.code !== null && space.name.includes(space.code);
+      const numbered = space.code !== null && !codeBesideName(space);
       return candidate(numbered ? RANK.code : RANK.name, roomForms(space, sideM));
     }
     const name = wrapText(space.name);

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { buildingsById, floorsById } from '@/features/venue-index/lookups';
+import { buildingName, floorsById } from '@/features/venue-index/lookups';
 import type { FloorPoint, RouteStep } from '@/types/route';
 import type { EdgeKind, VenueMap } from '@/types/venue';
 
@@ -44,7 +44,7 @@ export function routeSigns(
   const nameOf = (stop: FloorPoint): string => {
     const { buildingId, label } = floors.get(stop.floorId)!;
     const elsewhere = buildingId !== floors.get(floorId)!.buildingId;
-    return elsewhere ? buildingsById(map).get(buildingId)!.name : label;
+    return elsewhere ? buildingName(map, stop.floorId) : label;
   };
   return passagesOf(steps)
     .flatMap(({ kind, stops }, index): Candidate[] => {

@@ -2,7 +2,7 @@ import type { PlanePoint } from '@/features/geometry/plane';
 import { marks } from '@/theme/plan';
 
 import { boundsInView, frame, type Camera, type Edges, type Size } from './camera';
-import { overlap, within, type Bounds } from './shapes';
+import { boundsOf, overlap, within, type Bounds } from './shapes';
 
 /** The map's size and what lies over it, in screen points. */
 export interface Viewport extends Size {
@@ -44,7 +44,7 @@ export function showsAll(camera: Camera, viewport: Viewport, points: PlanePoint[
   const edges = { top: top - 1, bottom: bottom - 1, left: MARGIN - 1, right: MARGIN - 1 };
   const open = boundsInView(camera, viewport, edges);
   return points.every((point) => {
-    const spot = { minX: point.x, maxX: point.x, minY: point.y, maxY: point.y };
+    const spot = boundsOf([point]);
     return within(open, point) && !controls.some((control) => overlap(spot, control, room));
   });
 }

@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import { metresBetween } from '@/features/geometry/plane';
-import { endpointExists, planRoute } from '@/features/wayfinding/planRoute';
+import { planRoute } from '@/features/wayfinding/planRoute';
 import type { Outcome } from '@/types/outcome';
 import type { Endpoint, FloorPoint, Route, RouteStep } from '@/types/route';
 import type { VenueMap } from '@/types/venue';
 
+import { locateEndpoint } from './endpoints';
 import type { Trip } from './journeySchema';
 import { routeKey } from './progress';
 
@@ -33,7 +34,7 @@ export function routeIfPossible(
   accessible: boolean,
   t: TFunction,
 ): Route | null {
-  const possible = from && to && endpointExists(map, from) && endpointExists(map, to);
+  const possible = from && to && locateEndpoint(map, from) && locateEndpoint(map, to);
   return possible ? planRoute(map, from, to, accessible, t) : null;
 }
 
@@ -50,7 +51,7 @@ export function layCourse(
   route: Route | null,
   t: TFunction,
 ): Outcome<LaidCourse, 'gone' | 'noRoute'> {
-  if (!endpointExists(map, to)) return { ok: false, failure: 'gone' };
+  if (!locateEndpoint(map, to)) return { ok: false, failure: 'gone' };
   const on = (
     way: Route | null,
     start: Endpoint,

@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { buildingsById, floorsById, spacesById } from '@/features/venue-index/lookups';
+import {
+  buildingName,
+  codeBesideName,
+  floorsById,
+  spacesById,
+} from '@/features/venue-index/lookups';
 import type { Endpoint, FloorPoint } from '@/types/route';
 import type { Space, VenueMap } from '@/types/venue';
 
@@ -24,7 +29,7 @@ export function locateEndpoint(map: VenueMap, endpoint: Endpoint): FloorPoint | 
 export function floorName(map: VenueMap, floorId: string, t: TFunction): string {
   const floor = floorsById(map).get(floorId)!;
   if (map.buildings.length === 1) return floor.label;
-  const building = buildingsById(map).get(floor.buildingId)!.name;
+  const building = buildingName(map, floor.id);
   return t('journey.pair', { first: floor.label, second: building });
 }
 
@@ -41,7 +46,10 @@ export function labelEndpoint(
     const key = endpoint.kind === 'spot' ? 'spot' : (`position.${end}` as const);
     return { name: t(`journey.${key}`), detail: floor };
   }
-  const { name, code } = spacesById(map).get(endpoint.spaceId)!;
-  const addsCode = code !== null && !name.includes(code);
-  return { name, detail: addsCode ? t('journey.pair', { first: code, second: floor }) : floor };
+  const space = spacesById(map).get(endpoint.spaceId)!;
+  const code = codeBesideName(space);
+  return {
+    name: space.name,
+    detail: code ? t('journey.pair', { first: code, second: floor }) : floor,
+  };
 }

@@ -1,21 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { buildingsById, floorsById } from '@/features/venue-index/lookups';
-import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
+import { buildingName, floorsById } from '@/features/venue-index/lookups';
+import { metresText } from '@/features/wayfinding/lengthText';
 import type { Route, RouteStep } from '@/types/route';
 import type { VenueMap } from '@/types/venue';
 
 import type { FloorStop } from './routeViews';
-
-const distance = (metres: number, t: TFunction): string =>
-  t('common.metres', { metres: Math.max(1, Math.round(metres)) });
-
-export function distanceAndTime(metres: number, t: TFunction): string {
-  return t('journey.pair', {
-    first: distance(metres, t),
-    second: t('common.minutes', { minutes: Math.max(1, walkingMinutes(metres)) }),
-  });
-}
 
 export function floorChangeCount(route: Route, t: TFunction): string {
   const changes = route.steps.filter((step) => step.floorChange).length;
@@ -50,12 +40,10 @@ export interface StopLabel {
 export function stopLabels(map: VenueMap, stops: FloorStop[]): StopLabel[] {
   const floors = stops.map(({ floorId }) => floorsById(map).get(floorId)!);
   const crossesOver = new Set(floors.map((floor) => floor.buildingId)).size > 1;
-  return floors.map(({ label, buildingId }, index) => ({
+  return floors.map(({ id, label, buildingId }, index) => ({
     floor: label,
     building:
-      crossesOver && buildingId !== floors[index - 1]?.buildingId
-        ? buildingsById(map).get(buildingId)!.name
-        : null,
+      crossesOver && buildingId !== floors[index - 1]?.buildingId ? buildingName(map, id) : null,
   }));
 }
 
@@ -63,5 +51,5 @@ export function stopLabels(map: VenueMap, stops: FloorStop[]): StopLabel[] {
 export function stepCaption(map: VenueMap, step: RouteStep, t: TFunction): string {
   const floor = floorsById(map).get(step.floorId)!.label;
   if (step.floorChange && step.distanceM === 0) return floor;
-  return t('journey.pair', { first: distance(step.distanceM, t), second: floor });
+  return t('journey.pair', { first: metresText(step.distanceM, t), second: floor });
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { buildingsById, categoriesById, floorsById } from '@/features/venue-index/lookups';
-import type { Category, Space, VenueMap } from '@/types/venue';
+import { buildingName, categoryOf, floorsById } from '@/features/venue-index/lookups';
+import type { Space, VenueMap } from '@/types/venue';
 
 import { landmarkOf } from './landmarkOf';
 
@@ -16,14 +16,10 @@ export interface SpaceDescription {
   summary: string;
 }
 
-export function categoryOf(map: VenueMap, space: Space): Category | undefined {
-  return space.categoryId === null ? undefined : categoriesById(map).get(space.categoryId);
-}
-
 export function describeSpace(map: VenueMap, space: Space, t: TFunction): SpaceDescription {
   const floor = floorsById(map).get(space.floorId)!;
   const category = categoryOf(map, space)?.label ?? null;
-  const building = map.buildings.length > 1 ? buildingsById(map).get(floor.buildingId)!.name : null;
+  const building = map.buildings.length > 1 ? buildingName(map, floor.id) : null;
   const landmark = landmarkOf(map, space, t);
   return {
     category,

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { compassPoint } from '@/features/geometry/compass';
 import { planeAround } from '@/features/geometry/plane';
 import { groupBy, spacesByFloor } from '@/features/venue-index/lookups';
+import { perFloor } from '@/features/venue-index/perFloor';
 import { perVenue } from '@/features/venue-index/perVenue';
 import type { Space, VenueMap } from '@/types/venue';
 
@@ -44,17 +45,12 @@ function measuredLandmark(map: VenueMap, space: Space, count: number, t: TFuncti
 }
 
 const landmarks = perVenue(() => new Map<Space, Landmark | null>());
-const twinsByFloor = perVenue(() => new Map<string, Map<string, Space[]>>());
+const rowOf = ({ name, code, categoryId }: Space): string => `${name}\n${code}\n${categoryId}`;
+const twinsOn = perFloor((map, floorId) => groupBy(spacesByFloor(map).get(floorId) ?? [], rowOf));
 
 /** The spaces on this floor, itself included, whose rows differ by their landmark alone. */
-export function twinsOf(map: VenueMap, space: Space): Space[] {
-  const rowOf = ({ name, code, categoryId }: Space): string => `${name}\n${code}\n${categoryId}`;
-  const floors = twinsByFloor(map);
-  if (!floors.has(space.floorId)) {
-    floors.set(space.floorId, groupBy(spacesByFloor(map).get(space.floorId) ?? [], rowOf));
-  }
-  return floors.get(space.floorId)!.get(rowOf(space)) ?? [];
-}
+export const twinsOf = (map: VenueMap, space: Space): Space[] =>
+  twinsOn(map, space.floorId).get(rowOf(space)) ?? [];
 
 /** The briefest text that places a space on its floor and tells it from its twins there. */
 export function landmarkOf(map: VenueMap, space: Space, t: TFunction): Landmark | null {

@@ -1,5 +1,5 @@
 import { metresBetween } from '@/features/geometry/plane';
-import { planFeatures } from '@/features/venue-index/lookups';
+import { planFeatures, polygonsOf } from '@/features/venue-index/lookups';
 import { perVenue } from '@/features/venue-index/perVenue';
 import type { Point, VenueMap } from '@/types/venue';
 
@@ -24,11 +24,8 @@ const floorExtents = perVenue((map) => {
   for (const { floorId, point } of map.spaces) include(floorId, point.lat, point.lon);
   for (const { floorId, point } of map.graphNodes) include(floorId, point.lat, point.lon);
   for (const floor of map.floors) {
-    for (const { geometry } of planFeatures(map, floor)) {
-      const rings =
-        geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-      for (const corner of rings.flat()) include(floor.id, corner[1], corner[0]);
-    }
+    const corners = planFeatures(map, floor).flatMap(polygonsOf).flat(2);
+    for (const corner of corners) include(floor.id, corner[1], corner[0]);
   }
   return extents;
 });

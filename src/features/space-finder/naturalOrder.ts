@@ -1,4 +1,5 @@
 import { eachInSteps, perVenueInSteps, type Steps } from '@/features/venue-index/inSteps';
+import { addToGroup } from '@/features/venue-index/lookups';
 
 import { spaceIndexOf, type Phrase, type SpaceList } from './spaceIndex';
 
@@ -23,9 +24,7 @@ export const naturalOrder = perVenueInSteps(function* (map): Steps<SpaceList> {
       const code = codes[space];
       const name = phraseKey(names[space]!);
       const key = code ? name + '\n' + phraseKey(code) : name;
-      const group = alike.get(key);
-      if (group) group.push(space);
-      else alike.set(key, [space]);
+      addToGroup(alike, key, space);
     });
   }
   // A sort with no comparator stays in native code, which matters without a JIT.

@@ -1,13 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import {
-  categoryOf,
-  describeSpace,
-  type SpaceDescription,
-} from '@/features/landmarks/describeSpace';
+import { describeSpace, type SpaceDescription } from '@/features/landmarks/describeSpace';
 import { twinsOf } from '@/features/landmarks/landmarkOf';
+import { categoryOf } from '@/features/venue-index/lookups';
+import { distanceAndTime } from '@/features/wayfinding/lengthText';
 import type { Reach } from '@/features/wayfinding/reach';
-import { walkingMinutes } from '@/features/wayfinding/walkingMinutes';
 import type { Category, Space, VenueMap } from '@/types/venue';
 
 import type { SearchRequest } from './findSpaces';
@@ -56,9 +53,7 @@ function distanceText(reach: SpaceResult['reach'], t: TFunction): string | null 
   if (reach === undefined) return null;
   if (reach === null) return t('finder.noRoute');
   if (reach.cost === 0) return t('finder.atStart');
-  const metres = Math.max(1, Math.round(reach.metres));
-  const minutes = Math.max(1, walkingMinutes(reach.metres));
-  return `${t('common.metres', { metres })} · ${t('common.minutes', { minutes })}`;
+  return distanceAndTime(reach.metres, t);
 }
 
 /** Rows cost far more than ranking, so they are made one at a time, as they are drawn. */

@@ -1,4 +1,5 @@
 import { firstWhere } from '@/features/venue-index/firstWhere';
+import { addToGroup } from '@/features/venue-index/lookups';
 
 import { COST } from './costs';
 import { isWithinSlips, letterBits, slipsForgiven } from './slips';
@@ -12,12 +13,6 @@ const SHORTEST_PART = 3;
 const SHORTEST_PART_WITH_A_SLIP = 7;
 /** "L'Atelier" and "d'attente", once folding has taken the apostrophe. */
 const ELIDED = /^[ld][aehiou].{4}/;
-
-function file<T>(lists: Map<string, T[]>, key: string, term: T): void {
-  const list = lists.get(key);
-  if (list) list.push(term);
-  else lists.set(key, [term]);
-}
 
 function isPartOf(typed: string, spelling: string): boolean {
   const at = spelling.lastIndexOf(typed);
@@ -47,10 +42,10 @@ export class Vocabulary<T extends Word> {
       const { text, spelling, key, otherKey } = term;
       // Plain strings sort in native code, so each carries the text that leads back to its word.
       spellings.push(spelling === text ? text : `${spelling} ${text}`);
-      if (key !== text) file(byKey, key, term);
+      if (key !== text) addToGroup(byKey, key, term);
       if (otherKey !== null) {
-        if (otherKey !== text) file(byKey, otherKey, term);
-        for (const group of key.split('.').slice(1)) file(this.byDigitGroup, group, term);
+        if (otherKey !== text) addToGroup(byKey, otherKey, term);
+        for (const group of key.split('.').slice(1)) addToGroup(this.byDigitGroup, group, term);
       } else if (!isNumber(key)) {
         lettered.push(term);
         letters.push(letterBits(spelling));

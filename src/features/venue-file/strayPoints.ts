@@ -1,5 +1,5 @@
 import { metresBetween } from '@/features/geometry/plane';
-import { floorsById, groupBy, planFeatures } from '@/features/venue-index/lookups';
+import { floorsById, groupBy, planFeatures, polygonsOf } from '@/features/venue-index/lookups';
 import type { Point, VenueMap } from '@/types/venue';
 
 import { problemWith, type ListName, type Problem } from './problem';
@@ -26,17 +26,15 @@ function placedItems(map: VenueMap): Placed[] {
     })),
   );
   const shapes = map.floors.flatMap((floor) =>
-    planFeatures(map, floor).map(({ geometry }, index): Placed => {
-      const rings =
-        geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-      return {
-        list: 'mapLayers',
-        id: floor.mapLayerRef,
-        field: `features[${index}]`,
-        floorId: floor.id,
-        points: rings.flat().map(([lon, lat]) => ({ lat, lon })),
-      };
-    }),
+    planFeatures(map, floor).map((feature, index): Placed => ({
+      list: 'mapLayers',
+      id: floor.mapLayerRef,
+      field: `features[${index}]`,
+      floorId: floor.id,
+      points: polygonsOf(feature)
+        .flat(2)
+        .map(([lon, lat]) => ({ lat, lon })),
+    })),
   );
   return [...pins, ...shapes];
 }

@@ -1,4 +1,4 @@
-import type { Category, Floor, PlanFeature, VenueMap } from '@/types/venue';
+import type { Category, Floor, PlanFeature, Ring, Space, VenueMap } from '@/types/venue';
 
 import { perVenue } from './perVenue';
 
@@ -8,14 +8,15 @@ export function byId<T extends { id: string }>(items: readonly T[]): Map<string,
   return index;
 }
 
+export function addToGroup<K, T>(groups: Map<K, T[]>, key: K, item: T): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, keyOf(item), item);
   return groups;
 }
 
@@ -49,3 +50,19 @@ export function groundFloor(map: VenueMap, buildingId: string): Floor | undefine
 export function planFeatures(map: VenueMap, floor: Floor): PlanFeature[] {
   return map.mapLayers[floor.mapLayerRef]?.features ?? [];
 }
+
+export const polygonsOf = ({ geometry }: PlanFeature): Ring[][] =>
+  (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).filter(
+    (rings) => rings[0]?.length,
+  );
+
+export const buildingName = (map: VenueMap, floorId: string): string =>
+  buildingsById(map).get(floorsById(map).get(floorId)!.buildingId)!.name;
+
+export function categoryOf(map: VenueMap, space: Space): Category | undefined {
+  return space.categoryId === null ? undefined : categoriesById(map).get(space.categoryId);
+}
+
+/** The door code, unless the name already holds it. */
+export const codeBesideName = ({ name, code }: Space): string | null =>
+  code && !name.includes(code) ? code : null;

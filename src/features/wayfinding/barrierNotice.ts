@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { buildingsById, floorsById, groupBy } from '@/features/venue-index/lookups';
+import { buildingName, floorsById, groupBy } from '@/features/venue-index/lookups';
 import type { Barrier, Route } from '@/types/route';
 import type { Floor, VenueMap } from '@/types/venue';
 
@@ -8,12 +8,9 @@ function describe(map: VenueMap, { kind, fromFloorId, toFloorId }: Barrier, t: T
   const from = floorsById(map).get(fromFloorId)!;
   const to = floorsById(map).get(toFloorId)!;
   const barrier = t(`directions.barrier.kind.${kind}`);
-  const fullName = ({ label, buildingId }: Floor): string =>
+  const fullName = ({ id, label }: Floor): string =>
     map.buildings.length > 1
-      ? t('directions.barrier.inBuilding', {
-          place: label,
-          building: buildingsById(map).get(buildingId)!.name,
-        })
+      ? t('directions.barrier.inBuilding', { place: label, building: buildingName(map, id) })
       : label;
 
   if (from === to) return t('directions.barrier.on', { barrier, floor: fullName(to) });

@@ -2,6 +2,7 @@ import { venuePlane } from '@/features/floor-plan/floorShapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { eachInSteps, perVenueInSteps } from '@/features/venue-index/inSteps';
 import { groupBy } from '@/features/venue-index/lookups';
+import { perFloor } from '@/features/venue-index/perFloor';
 import { perVenue } from '@/features/venue-index/perVenue';
 import type { Endpoint, FloorPoint } from '@/types/route';
 import type { GraphEdge, VenueMap } from '@/types/venue';
@@ -11,7 +12,6 @@ import { edgeCost } from './graph/costs';
 import type { Terminal } from './graph/dijkstra';
 import { connectedParts, networkOf } from './graph/network';
 import { floorPoint, reversed, type Leg } from './legs';
-import { perFloor } from './perFloor';
 import { between, distance, nearestShare } from './vectors';
 import { inSight, wallsOn } from './walls';
 

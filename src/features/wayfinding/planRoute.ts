@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { metresBetween } from '@/features/geometry/plane';
-import { floorsById, spacesById } from '@/features/venue-index/lookups';
+import { locateEndpoint } from '@/features/journey/endpoints';
 import type { Endpoint, Route } from '@/types/route';
 import type { VenueMap } from '@/types/venue';
 
@@ -17,14 +17,8 @@ interface Way {
 
 const SAME_SPOT_M = 1;
 
-export function endpointExists(map: VenueMap, endpoint: Endpoint): boolean {
-  return endpoint.kind === 'space'
-    ? spacesById(map).has(endpoint.spaceId)
-    : floorsById(map).has(endpoint.floorId);
-}
-
 function requireEndpoint(map: VenueMap, endpoint: Endpoint): void {
-  if (endpointExists(map, endpoint)) return;
+  if (locateEndpoint(map, endpoint)) return;
   const missing =
     endpoint.kind === 'space' ? `space "${endpoint.spaceId}"` : `floor "${endpoint.floorId}"`;
   throw new Error(`${map.location.name} has no ${missing}.`);

@@ -2,8 +2,8 @@ import { shapesOf, type PlanShape } from '@/features/floor-plan/floorShapes';
 import { boundsOf, contains, overlap, type Shape } from '@/features/floor-plan/shapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { floorsById, planFeatures } from '@/features/venue-index/lookups';
+import { perFloor } from '@/features/venue-index/perFloor';
 
-import { perFloor } from './perFloor';
 import { bearing, between, distance, leftness, nearestShare } from './vectors';
 
 /** A door's node is surveyed on its wall, give or take this much. */

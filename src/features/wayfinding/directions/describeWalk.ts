@@ -1,9 +1,8 @@
 import { venuePlane } from '@/features/floor-plan/floorShapes';
 import type { Plane } from '@/features/geometry/plane';
-import { spacesById } from '@/features/venue-index/lookups';
+import { buildingName, spacesById } from '@/features/venue-index/lookups';
 import type { VenueMap } from '@/types/venue';
 
-import { buildingName } from '../buildingName';
 import { lengthOf } from '../legs';
 import { angleBetween, bearing } from '../vectors';
 import { nearestWall } from '../walls';

@@ -1,18 +1,17 @@
 import type { TFunction } from 'i18next';
 
 import { compassPoint } from '@/features/geometry/compass';
+import { buildingName, codeBesideName } from '@/features/venue-index/lookups';
 import type { Cue } from '@/types/route';
 import type { Space, VenueMap } from '@/types/venue';
 
-import { buildingName } from '../buildingName';
+import { wholeMetres } from '../lengthText';
 import type { Goal, Hint, Instruction, Manoeuvre } from './instruction';
 import type { Landmark } from './sights';
 
 /** "Great Hall" takes an article. "Hall 2", "Hall B", "The Hub" and "Joe's" do not. */
 const PLAIN_NAME = /^(?!the )([a-zà-ÿ&-]+ )*[a-zà-ÿ-]{3,}$/i;
 const AT_ONCE_M = 3;
-
-const whole = (metres: number): number => Math.max(1, Math.round(metres));
 
 const compassName = (bearing: number, t: TFunction): string =>
   t(`finder.landmark.compass.${compassPoint(bearing)}`);
@@ -23,8 +22,10 @@ function landmarkName(landmark: Landmark, t: TFunction): string {
   return isLandmark && PLAIN_NAME.test(name) ? t('directions.landmark', { name }) : name;
 }
 
-const withDoorCode = ({ name, code }: Space, t: TFunction): string =>
-  code && !name.includes(code) ? t('directions.coded', { name, code }) : name;
+function withDoorCode(space: Space, t: TFunction): string {
+  const code = codeBesideName(space);
+  return code ? t('directions.coded', { name: space.name, code }) : space.name;
+}
 
 function briefName(goal: Goal, t: TFunction): string {
   if (goal.type === 'space') return goal.space.name;
@@ -55,7 +56,7 @@ function manoeuvre({ turn, second, landmark, onwardM }: Manoeuvre, t: TFunction)
     const both = { first: text, second: t(`directions.secondTurn.${second}`) };
     text = t(second === turn ? 'directions.cue.sameTwice' : 'directions.cue.twoTurns', both);
   }
-  return onwardM ? t('directions.cue.onward', { turn: text, metres: whole(onwardM) }) : text;
+  return onwardM ? t('directions.cue.onward', { turn: text, metres: wholeMetres(onwardM) }) : text;
 }
 
 function hintText(hint: Hint, goal: string, t: TFunction): string {
@@ -67,23 +68,23 @@ function hintText(hint: Hint, goal: string, t: TFunction): string {
       return t(`directions.cue.turnAtOnce.${hint.past}`, { action: manoeuvre(hint, t) });
     case 'turn':
       return t(hint.afterM < AT_ONCE_M ? 'directions.cue.turnNext' : 'directions.cue.turn', {
-        metres: whole(hint.afterM),
+        metres: wholeMetres(hint.afterM),
         action: manoeuvre(hint, t),
       });
     case 'pass':
       return t(`directions.cue.pass.${hint.side ?? 'beside'}`, {
-        metres: whole(hint.afterM),
+        metres: wholeMetres(hint.afterM),
         place: landmarkName(hint.landmark, t),
       });
     case 'gap':
       return t('directions.cue.gap', {
         goal,
-        metres: whole(hint.metres),
+        metres: wholeMetres(hint.metres),
         compass: compassName(hint.bearing, t),
       });
     case 'reach':
       return t(hint.afterM < AT_ONCE_M ? 'directions.cue.reachAtOnce' : 'directions.cue.reach', {
-        metres: whole(hint.afterM),
+        metres: wholeMetres(hint.afterM),
         goal,
         side: t(`directions.side.${hint.side}`),
       });
@@ -94,7 +95,7 @@ const isDestination = ({ type }: Goal): boolean => type === 'space' || type === 
 
 function action(instruction: Instruction, goal: string, t: TFunction): string {
   const { kind, ride, walk, to } = instruction;
-  const metres = whole(instruction.metres);
+  const metres = wholeMetres(instruction.metres);
   if (ride) {
     const step = t(`directions.ride.${kind}`, { floor: to.label });
     const run = kind === 'lift' ? 'lift' : 'onFoot';

@@ -3,10 +3,10 @@ import { boundsOf, overlap, within } from '@/features/floor-plan/shapes';
 import type { PlanePoint } from '@/features/geometry/plane';
 import { eachInSteps, perVenueInSteps } from '@/features/venue-index/inSteps';
 import { groupBy, spacesByFloor } from '@/features/venue-index/lookups';
+import { perFloor } from '@/features/venue-index/perFloor';
 import type { Space, VenueMap } from '@/types/venue';
 
 import { networkOf } from '../graph/network';
-import { perFloor } from '../perFloor';
 import { distance } from '../vectors';
 import { DOORWAY_M, isInside, nearestWall, wallsOn } from '../walls';
 import { markAt, metresInside, type Line } from './line';
@@ -112,13 +112,7 @@ function doorwayOf(
 }
 
 export function surroundingsOf(map: VenueMap, floorId: string, line: Line): Surroundings {
-  const { minX, minY, maxX, maxY } = boundsOf(line);
-  const area = {
-    minX: minX - SURROUNDINGS_M,
-    minY: minY - SURROUNDINGS_M,
-    maxX: maxX + SURROUNDINGS_M,
-    maxY: maxY + SURROUNDINGS_M,
-  };
+  const area = boundsOf(line, SURROUNDINGS_M);
   const walls = wallsOn(map, floorId).filter((shape) => overlap(shape.bounds, area));
   return {
     walls,

@@ -1,4 +1,5 @@
 import { eachInSteps, perVenueInSteps, type Steps } from '@/features/venue-index/inSteps';
+import { addToGroup } from '@/features/venue-index/lookups';
 import type { GraphEdge } from '@/types/venue';
 
 import { foldGraph, type FoldedGraph } from './fold';
@@ -18,10 +19,7 @@ export const networkOf = perVenueInSteps(function* (map): Steps<Network> {
   const doors = new Map<string, number[]>();
   yield* eachInSteps(map.graphNodes, ({ id, spaceId }, node) => {
     numbers.set(id, node);
-    if (spaceId === null) return;
-    const others = doors.get(spaceId);
-    if (others) others.push(node);
-    else doors.set(spaceId, [node]);
+    if (spaceId !== null) addToGroup(doors, spaceId, node);
   });
 
   const edges: GraphEdge[] = [];

@@ -1,9 +1,10 @@
-import { perVenue } from '@/features/venue-index/perVenue';
 import type { VenueMap } from '@/types/venue';
+
+import { perVenue } from './perVenue';
 
 type ForFloor<T> = (map: VenueMap, floorId: string) => T;
 
-/** Like `perVenue`, but a route pays only for the floors that it crosses. */
+/** Like `perVenue`, but each floor is built only when it is first asked for. */
 export function perFloor<T>(build: ForFloor<T>): ForFloor<T> {
   const built = perVenue(() => new Map<string, T>());
   return (map, floorId) => {
