@@ -5,9 +5,7 @@ export const paths = {
   unlock: (venueId: string) => ({ pathname: '/unlock', params: { venueId } }) as const,
   map: '/map',
   search: '/search',
-  news: '/news',
   saved: '/saved',
-  settings: '/settings',
   space: (spaceId: string) => ({ pathname: '/space', params: { spaceId } }) as const,
   article: (newsId: string) => ({ pathname: '/article', params: { newsId } }) as const,
   /** The planner, or guidance once the visitor has set off. */

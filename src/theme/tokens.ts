@@ -30,13 +30,12 @@ export const corner = { control: 14, card: 18, dialog: 20, sheet: 28, pill: 999 
 
 export const elevation = {
   low: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
-  medium: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.08)' },
   high: { boxShadow: '0 10px 30px rgba(0, 0, 0, 0.16)' },
 } as const;
 
 export const iconSize = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
-export const motionMs = { quick: 150, usual: 200, slow: 300 } as const;
+export const motionMs = { usual: 200, slow: 300 } as const;
 
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;

@@ -16,15 +16,10 @@ interface BuildingPickerProps {
   floorId: string;
   /** Gets the ground floor of the chosen building. */
   onChange: (floorId: string) => void;
-  iconOnly?: boolean;
 }
 
 /** Shows nothing in a location of one building. */
-export function BuildingPicker({
-  floorId,
-  onChange,
-  iconOnly,
-}: BuildingPickerProps): ReactElement | null {
+export function BuildingPicker({ floorId, onChange }: BuildingPickerProps): ReactElement | null {
   const { t } = useTranslation();
   const map = useVenueMap();
   const buildings = map.buildings.filter(({ id }) => floorsByBuilding(map).has(id));
@@ -34,7 +29,7 @@ export function BuildingPicker({
   return (
     <ChoiceButton
       icon={Building}
-      label={iconOnly ? undefined : current.name}
+      label={current.name}
       spokenLabel={t('map.changeBuilding', { building: current.name })}
       title={t('map.buildings')}
       choices={buildings.map(({ id, name }) => ({ id, label: name }))}

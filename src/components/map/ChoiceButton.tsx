@@ -11,8 +11,7 @@ import { corner, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
 import { ChoiceList } from './ChoiceList';
 
 interface ChoiceButtonProps extends Omit<ComponentProps<typeof ChoiceList>, 'onClose'> {
-  /** Left out where there is only room for the icon. */
-  label?: string;
+  label: string;
   spokenLabel: string;
   icon?: LucideIcon;
   maxWidth?: number;
@@ -40,12 +39,10 @@ export function ChoiceButton({
           pressed && styles.pressed,
         ]}
       >
-        {icon && <Glyph icon={icon} size={label ? 'sm' : 'md'} />}
-        {label ? (
-          <Txt variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
-            {label}
-          </Txt>
-        ) : null}
+        {icon && <Glyph icon={icon} size="sm" />}
+        <Txt variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
+          {label}
+        </Txt>
         <Glyph icon={ChevronDown} size="xs" colour="inkSoft" />
       </Pressable>
       {open && <ChoiceList {...list} onClose={() => setOpen(false)} />}

@@ -21,7 +21,6 @@ interface SpaceRowProps {
 const LARGE_TEXT = 1.5;
 
 /** Rows are redrawn on every keystroke, when often only their highlight changes. */
-const SteadyGlyph = memo(Glyph);
 const SteadyTxt = memo(Txt);
 
 const isSameRow = (a: SpaceRowProps, b: SpaceRowProps): boolean =>
@@ -47,7 +46,7 @@ export const SpaceRow = memo(function SpaceRow({
       ]}
     >
       {trailing || fontScale >= LARGE_TEXT ? null : (
-        <SteadyGlyph
+        <Glyph
           icon={categoryIcon(result.category)}
           colour={result.category ? 'accentDeep' : 'inkSoft'}
           disc={result.category ? 'accentWash' : 'muted'}

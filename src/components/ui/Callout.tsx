@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -16,7 +16,6 @@ interface CalloutProps {
   bodyLines?: number;
   tone?: 'warning' | 'success';
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** A message in the flow of a screen, read out when it appears. */
@@ -27,7 +26,6 @@ export function Callout({
   bodyLines,
   tone = 'warning',
   style,
-  children,
 }: CalloutProps): ReactElement {
   useAnnouncement(body ? `${title}\n${body}` : title);
   return (
@@ -40,7 +38,6 @@ export function Callout({
             {body}
           </Txt>
         ) : null}
-        {children}
       </View>
     </View>
   );

@@ -57,6 +57,18 @@ const isWhole = (box: Bounds, { screen, controls }: Clutter): boolean =>
   (!overlap(box, screen) || cornersOf(box).every((corner) => within(screen, corner))) &&
   !controls.some((control) => overlap(box, control));
 
+/** A sign that must lie on the route hides a straight stretch sooner than a turn. */
+function sortByTurnsHidden(signs: PlacedLabel[], { route }: Clutter, resolution: number): void {
+  const turns = route.flat().map((turn) => boundsOf([turn]));
+  const hidden = new Map(
+    signs.map((sign) => [
+      sign,
+      turns.filter((turn) => overlap(sign.box, turn, -resolution)).length,
+    ]),
+  );
+  signs.sort((one, other) => hidden.get(one)! - hidden.get(other)!);
+}
+
 /** Gives each candidate in `view`, in order, the fullest of its forms that touches nothing else. */
 export function placeLabels(
   candidates: readonly Candidate[],
@@ -78,11 +90,6 @@ export function placeLabels(
   const isSeen = (label: PlacedLabel): boolean => isWhole(label.box, clutter) && isFree(label);
   const isClear = (label: PlacedLabel): boolean =>
     isSeen(label) && !clutter.route.some((line) => crosses(line, label.box));
-  /** A sign that must lie on the route hides a straight stretch sooner than a turn. */
-  const turnsUnder = ({ form, box }: PlacedLabel): number =>
-    form.mark === 'sign'
-      ? clutter.route.flat().filter((turn) => overlap(box, boundsOf([turn]), -resolution)).length
-      : 0;
 
   function place(candidate: Candidate, forms: Form[]): void {
     const earlier = candidate.essential
@@ -91,8 +98,8 @@ export function placeLabels(
     if (earlier < 0 && placed.length >= most) return;
     const options = forms
       .filter(({ showsFrom }) => resolution <= showsFrom)
-      .map((form) => ({ candidate, form, box: boxOf(candidate.at, form, resolution) }))
-      .sort((one, other) => turnsUnder(one) - turnsUnder(other));
+      .map((form) => ({ candidate, form, box: boxOf(candidate.at, form, resolution) }));
+    if (forms[0]?.mark === 'sign') sortByTurnsHidden(options, clutter, resolution);
     const label =
       options.find(isClear) ??
       (candidate.rank < 1 || candidate.tone === 'accent'

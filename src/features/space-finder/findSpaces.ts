@@ -57,13 +57,14 @@ export function findSpaces(map: VenueMap, request: SearchRequest, t: TFunction):
   return place ? closestFirst(spaces, place) : spaces;
 }
 
-/** Builds all that `findSpaces` would otherwise build on the first keystroke. */
-export function* searchSteps(map: VenueMap, t: TFunction, visitor: Visitor = {}): Steps {
+/** Builds what the first keystroke would wait for. With no visitor, the last one's order is kept. */
+export function* searchSteps(map: VenueMap, t: TFunction, visitor?: Visitor): Steps {
   lexiconOf(t);
   yield* naturalOrder.steps(map);
+  if (!visitor) return;
   if (visitor.start || visitor.accessible) yield* routingSteps(map);
   tieOrder(map, visitor);
 }
 
-export const prepareSearch = (map: VenueMap, t: TFunction, visitor?: Visitor): void =>
+export const prepareSearch = (map: VenueMap, t: TFunction, visitor: Visitor = {}): void =>
   finish(searchSteps(map, t, visitor));

@@ -127,7 +127,7 @@ export function landmarkPassed(
     near({ ...around, sights: around.sights.filter(isProminent) }, start, end),
     (sight, besideM) => {
       const { ahead } = seenFrom(start, heading, sight.point);
-      if (ahead < QUIET_M || ahead > length - QUIET_M || !isProminent(sight)) return null;
+      if (ahead < QUIET_M || ahead > length - QUIET_M) return null;
       const from = markAt(line, start.at + ((end.at - start.at) * ahead) / length);
       const isPassed = distance(from, sight.point) <= besideM;
       return isPassed ? { rank: Math.abs(ahead - length / 2), from } : null;
