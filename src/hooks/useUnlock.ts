@@ -5,7 +5,7 @@ import type { Refusal } from '@/services/accessService';
 import {
   dropEndedLocks,
   noteRestricted,
-  signIn,
+  redeemCode,
   useAccessStore,
   useSessionStore,
 } from '@/stores/accessStore';
@@ -35,7 +35,7 @@ export function useUnlock(locationId: string): Unlock {
   }, [lockedUntil]);
 
   const { mutate, data, isPending, reset } = useMutation({
-    mutationFn: (code: string) => signIn(locationId, code),
+    mutationFn: (code: string) => redeemCode(locationId, code),
     gcTime: 0,
   });
 

@@ -116,7 +116,10 @@ export async function restoreSessions(): Promise<void> {
 }
 
 /** Null when it succeeded. */
-export async function signIn(locationId: string, code: string): Promise<Refusal['error'] | null> {
+export async function redeemCode(
+  locationId: string,
+  code: string,
+): Promise<Refusal['error'] | null> {
   const reply = await requestSession(locationId, code, useAccessStore.getState().deviceId);
   const lockSeconds = reply.ok ? undefined : reply.failure.retryAfterSeconds;
   // Written after every try, which also keeps the device id from the first failure on.

@@ -28,7 +28,7 @@ export const gap = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, gutter: 24, section:
 
 export const corner = { control: 14, card: 18, dialog: 20, sheet: 28, pill: 999 } as const;
 
-export const elevation = {
+export const dropShadow = {
   low: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
   high: { boxShadow: '0 10px 30px rgba(0, 0, 0, 0.16)' },
 } as const;

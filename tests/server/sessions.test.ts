@@ -16,12 +16,12 @@ afterEach(() => jest.restoreAllMocks());
 afterAll(removeCorridors);
 
 test('letter case and stray spaces in a code do not matter', async () => {
-  expect(await app.signIn(id, ` ${[...code.toLowerCase()].join(' ')}\n`)).toBeNull();
+  expect(await app.redeemCode(id, ` ${[...code.toLowerCase()].join(' ')}\n`)).toBeNull();
   expect(await app.contact(id)).toBeNull();
 });
 
 test.each(['', 'ABCDE', 'A'.repeat(33)])('the code "%s" costs no try', async (typed) => {
-  expect(await app.signIn(id, typed)).toBe('length');
+  expect(await app.redeemCode(id, typed)).toBe('length');
   expect(app.requests).toEqual([]);
 });
 
@@ -32,19 +32,19 @@ test.each([
   ['server', () => Response.json({ message: 'Invalid JWT' }, { status: 401 })],
 ])('a fault on the way is "%s", not a wrong code', async (refusal, network) => {
   app.network = network;
-  expect(await app.signIn(id, code)).toBe(refusal);
+  expect(await app.redeemCode(id, code)).toBe(refusal);
 });
 
 test('failures add up across restarts and a new installId, and the lock is remembered', async () => {
   for (let failures = 0; failures < 5; failures++) {
-    expect(await app.signIn(id, 'WRONG-CODE')).toBe('wrong_code');
+    expect(await app.redeemCode(id, 'WRONG-CODE')).toBe('wrong_code');
     expect(app.requests[0].body).not.toContain(app.usePreferencesStore.getState().installId);
     app.usePreferencesStore.setState({ installId: crypto.randomUUID() });
     app = await app.restart();
   }
   const [lock] = app.useAccessStore.getState().locks;
   expect((lock.until - Date.now()) / 60_000).toBeCloseTo(10, 0);
-  expect(await app.signIn(id, code)).toBe('locked');
+  expect(await app.redeemCode(id, code)).toBe('locked');
 });
 
 test("a refusal of the picker's check that comes after sign-in leaves the session", async () => {
@@ -53,7 +53,7 @@ test("a refusal of the picker's check that comes after sign-in leaves the sessio
   await publishCorridor({ restricted: true }, id);
   app.network = async ({ name, pass }) => {
     const response = await pass();
-    if (name === 'location_status') await app.signIn(id, code);
+    if (name === 'location_status') await app.redeemCode(id, code);
     return response;
   };
   await app.checkCopiesAgainst([{ id, restricted: true }]);
@@ -66,7 +66,7 @@ describe('once signed in', () => {
   const waitEightDays = () => jest.spyOn(Date, 'now').mockReturnValue(Date.now() + EIGHT_DAYS_MS);
 
   beforeEach(async () => {
-    await app.signIn(id, code);
+    await app.redeemCode(id, code);
     token = app.tokenFor(id);
     await app.contact(id);
     app.saveNews(id, (await app.shown(id)).news[0]);
@@ -117,7 +117,7 @@ describe('once signed in', () => {
     ],
   ])('%s removes that location alone, and keeps saved news', async (_, end) => {
     const otherId = await publishCorridor({ restricted: true });
-    await app.signIn(otherId, await issueCode(otherId));
+    await app.redeemCode(otherId, await issueCode(otherId));
     await app.contact(otherId);
 
     await end();

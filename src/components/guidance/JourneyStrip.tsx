@@ -18,7 +18,7 @@ import { useKnownStart } from '@/hooks/useKnownStart';
 import { useLapsing } from '@/hooks/useLapsing';
 import { useVenueMap } from '@/hooks/useVenueMap';
 import { changeJourney, journeyIn } from '@/stores/journeyStore';
-import { corner, elevation, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
+import { corner, dropShadow, gap, palette, TOUCH_TARGET } from '@/theme/tokens';
 
 const KINDS = {
   trip: { icon: Navigation, colour: 'accent', path: paths.planRoute, clear: endTrip },
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: corner.sheet,
     backgroundColor: palette.surface,
-    ...elevation.low,
+    ...dropShadow.low,
   },
   main: {
     flexShrink: 1,

@@ -9,7 +9,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { paths } from '@/constants/paths';
 import { useDot } from '@/hooks/useDot';
 import type { RouteMapView } from '@/hooks/useRouteView';
-import { corner, elevation, gap } from '@/theme/tokens';
+import { corner, dropShadow, gap } from '@/theme/tokens';
 
 import { FloorStrip } from './FloorStrip';
 import { CHROME_TEXT_SCALE } from './textScale';
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     minWidth: 84,
     paddingHorizontal: gap.xs,
-    ...elevation.low,
+    ...dropShadow.low,
   },
 });

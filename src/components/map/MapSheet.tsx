@@ -9,7 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Txt } from '@/components/ui/Txt';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { corner, elevation, gap, motionMs, palette } from '@/theme/tokens';
+import { corner, dropShadow, gap, motionMs, palette } from '@/theme/tokens';
 
 interface MapSheetProps {
   title: string;
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
     backgroundColor: palette.surface,
-    ...elevation.high,
+    ...dropShadow.high,
   },
   handle: {
     position: 'absolute',

@@ -8,7 +8,7 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Txt } from '@/components/ui/Txt';
 import { announce } from '@/services/announce';
 import { dismissNotice, useNoticeStore } from '@/stores/noticeStore';
-import { corner, elevation, gap, palette } from '@/theme/tokens';
+import { corner, dropShadow, gap, palette } from '@/theme/tokens';
 
 const SHORTEST_MS = 3000;
 const LONGEST_MS = 10_000;
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: gap.md,
     borderRadius: corner.control,
-    ...elevation.high,
+    ...dropShadow.high,
   },
   text: { flex: 1, paddingVertical: gap.sm },
 });

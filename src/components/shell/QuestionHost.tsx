@@ -5,7 +5,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 import { closeQuestion, useNoticeStore } from '@/stores/noticeStore';
-import { corner, elevation, gap, palette, type Colour } from '@/theme/tokens';
+import { corner, dropShadow, gap, palette, type Colour } from '@/theme/tokens';
 
 interface AnswerRowProps {
   label: string;
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: corner.dialog,
     backgroundColor: palette.surface,
-    ...elevation.high,
+    ...dropShadow.high,
   },
   question: { gap: gap.xs, padding: gap.lg },
   answer: {
