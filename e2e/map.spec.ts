@@ -106,3 +106,9 @@ test('on a small screen a link shows the space and all of its actions', async ({
   }
   await expectAccessible(page);
 });
+
+test('bringing a hidden chip into view does not shift the Map', async ({ page }) => {
+  await openMap(page);
+  await button(page, 'Security').evaluate((chip) => chip.scrollIntoView({ inline: 'center' }));
+  expect((await page.getByTestId('floor-canvas').boundingBox()).x).toBe(0);
+});

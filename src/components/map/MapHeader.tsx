@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: palette.divider },
   label: { flex: 1 },
   // Lines the first chip up with the bar, whose margin is narrower than a page's.
-  chips: { marginHorizontal: gap.sm - gap.gutter },
+  chips: { marginLeft: gap.sm - gap.gutter },
 });
